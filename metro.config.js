@@ -1,11 +1,14 @@
+const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const escapeRegExp = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// No phone code lives in these directories, so Metro does not crawl or watch them.
+const blockList = ['server', 'build', 'test-results'].map(
+  directory =>
+    new RegExp(`^${escapeRegExp(path.join(__dirname, directory) + path.sep)}`),
+);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList},
+});
