@@ -1,0 +1,6 @@
+/** Asynchronous key-value storage for preferences and sync cursors. */
+export interface SettingsStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
