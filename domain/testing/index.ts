@@ -1,0 +1,4 @@
+export * from './ids';
+export * from './mutations';
+export * from './records';
+export * from './TestShop';
