@@ -1,0 +1,11 @@
+/** Runs an entry point. A failure prints one message and exits with 1. */
+export async function runCommand(command: () => Promise<void>): Promise<void> {
+  try {
+    await command();
+  } catch (error) {
+    console.error(
+      error instanceof Error && error.message ? error.message : error,
+    );
+    process.exit(1);
+  }
+}

@@ -1,0 +1,135 @@
+import type {Role} from '@kilau/domain';
+import pg from 'pg';
+import {ApiError} from '../errors';
+import {runTransaction, type Transaction} from './connection';
+
+/** The verified claims of an access token. */
+export interface Identity {
+  userId: string;
+  sessionId: string;
+}
+
+export interface CurrentMember {
+  id: string;
+  businessId: string;
+  role: Role;
+  branchId: string | null;
+  displayName: string;
+}
+
+export interface MemberTransaction extends Transaction {
+  member: CurrentMember;
+  /** The business's counter. In `write` mode, the version for changed rows. */
+  version: number;
+  epoch: string;
+}
+
+/**
+ * `read` is READ COMMITTED and `snapshot` is REPEATABLE READ. `write` locks and
+ * increments the business's version counter, and notifies at commit.
+ */
+export type TransactionMode = 'read' | 'snapshot' | 'write';
+
+type Work<Context, Result> = (transaction: Context) => Promise<Result>;
+
+interface ContextRow {
+  member_id: string | null;
+  business_id: string;
+  role: Role;
+  branch_id: string | null;
+  display_name: string;
+  version: number;
+  epoch: string;
+}
+
+function createRevokedSessionError() {
+  return new ApiError(401, 'unauthorized', 'The session has ended.');
+}
+
+/** Runs transactions under the roles to which row-level security applies. */
+export class Database {
+  constructor(private readonly pool: pg.Pool) {}
+
+  /** Responds with 403 unless the session's user is an active member. */
+  runAsMember<Result>(
+    {sessionId}: Identity,
+    mode: TransactionMode,
+    work: Work<MemberTransaction, Result>,
+  ): Promise<Result> {
+    const openingStatements = [
+      mode === 'snapshot' ? 'BEGIN ISOLATION LEVEL REPEATABLE READ' : 'BEGIN',
+      'SET LOCAL ROLE kilau_member',
+      `SELECT * FROM enter_member_context(${pg.escapeLiteral(sessionId)}, ${mode === 'write'})`,
+    ];
+    return runTransaction<ContextRow, Result>(
+      this.pool,
+      openingStatements,
+      (transaction, [row]) => {
+        if (!row) {
+          throw createRevokedSessionError();
+        }
+        if (row.member_id === null) {
+          throw new ApiError(
+            403,
+            'membership_required',
+            'The user is not an active member of a business.',
+          );
+        }
+        return work({
+          ...transaction,
+          member: {
+            id: row.member_id,
+            businessId: row.business_id,
+            role: row.role,
+            branchId: row.branch_id,
+            displayName: row.display_name,
+          },
+          version: row.version,
+          epoch: row.epoch,
+        });
+      },
+    );
+  }
+
+  /** Like `runAsMember`, and responds with 403 to an employee. */
+  runAsOwner<Result>(
+    identity: Identity,
+    mode: TransactionMode,
+    work: Work<MemberTransaction, Result>,
+  ): Promise<Result> {
+    return this.runAsMember(identity, mode, transaction => {
+      if (transaction.member.role !== 'owner') {
+        throw new ApiError(403, 'forbidden', 'The route requires an owner.');
+      }
+      return work(transaction);
+    });
+  }
+
+  /** Runs under the guest role for a signed-in user, who needs no member. */
+  runAsUser<Result>(
+    {sessionId}: Identity,
+    work: Work<Transaction, Result>,
+  ): Promise<Result> {
+    const openingStatements = [
+      'BEGIN',
+      'SET LOCAL ROLE kilau_guest',
+      `SELECT set_config('kilau.user_id', user_id::text, true)
+       FROM sessions WHERE id = ${pg.escapeLiteral(sessionId)}`,
+    ];
+    return runTransaction(this.pool, openingStatements, (transaction, rows) => {
+      if (rows.length === 0) {
+        throw createRevokedSessionError();
+      }
+      return work(transaction);
+    });
+  }
+
+  /** Runs under the guest role for a caller who is not signed in. */
+  runAsGuest<Result>(work: Work<Transaction, Result>): Promise<Result> {
+    return runTransaction(
+      this.pool,
+      ['BEGIN', 'SET LOCAL ROLE kilau_guest'],
+      work,
+    );
+  }
+}

@@ -1,0 +1,39 @@
+import pg from 'pg';
+
+const {builtins, getTypeParser} = pg.types;
+
+function createTypeParsers() {
+  const parseTimestamp: (text: string) => Date = getTypeParser(
+    builtins.TIMESTAMPTZ,
+  );
+  const parsers = new pg.TypeOverrides();
+  parsers.setTypeParser(builtins.INT8, Number);
+  parsers.setTypeParser(builtins.NUMERIC, Number);
+  parsers.setTypeParser(builtins.DATE, text => text);
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, text =>
+    parseTimestamp(text).toISOString(),
+  );
+  return parsers;
+}
+
+export interface PoolOptions {
+  databaseUrl: string;
+  size: number;
+  onError(error: Error): void;
+}
+
+export function createPool({databaseUrl, size, onError}: PoolOptions): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: size,
+    connectionTimeoutMillis: 10_000,
+    // A query outside a transaction helper has no context and sees no rows.
+    options: '-c role=kilau_member',
+    types: createTypeParsers(),
+  });
+  // An `error` event without a listener ends the process. The pool listens to
+  // idle clients only; the query of a checked-out client reports the error.
+  pool.on('error', onError);
+  pool.on('connect', client => client.on('error', () => {}));
+  return pool;
+}

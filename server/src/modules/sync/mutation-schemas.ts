@@ -1,0 +1,231 @@
+// The in-memory server shares this file, so it imports nothing from the server.
+// It checks shapes only: limits and arithmetic are checked by applyMutation.
+import {
+  CASH_ENTRY_KINDS,
+  DISCOUNT_TYPES,
+  EXPENSE_CATEGORIES,
+  PAYMENT_METHODS,
+  PROGRESS_STATUSES,
+  ROUNDING_MODES,
+  TEMPLATE_STATUSES,
+  UNITS,
+  type Mutation,
+  type MutationType,
+} from '@kilau/domain';
+import {z} from 'zod';
+
+/** Lowercase only, because PostgreSQL returns a uuid in that form. */
+export const recordIdSchema = z
+  .string()
+  .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+
+/**
+ * PostgreSQL stores neither U+0000 nor an unpaired surrogate. The latter is
+ * what remains of a truncated emoji, which must not fail an order.
+ */
+const textSchema = z
+  .string()
+  .refine(text => !text.includes('\0'), 'Text must not contain U+0000')
+  .overwrite(text => text.replace(/\p{Surrogate}/gu, '\uFFFD'));
+
+const timestampSchema = z.iso
+  .datetime({offset: true, abort: true})
+  .overwrite(timestamp => new Date(timestamp).toISOString());
+
+const methodSchema = z.enum(PAYMENT_METHODS);
+
+export const discountSchema = z
+  .object({type: z.enum(DISCOUNT_TYPES), value: z.number()})
+  .meta({id: 'Discount'});
+
+export const roundingSchema = z
+  .object({mode: z.enum(ROUNDING_MODES), multiple: z.int()})
+  .meta({id: 'Rounding'});
+
+const orderLineSchema = z.object({
+  id: recordIdSchema,
+  serviceId: recordIdSchema,
+  serviceName: textSchema,
+  unit: z.enum(UNITS),
+  quantity: z.number(),
+  unitPrice: z.int(),
+  lineTotal: z.int(),
+  measuredQuantity: z.number().optional(),
+  dimensions: z.object({length: z.number(), width: z.number()}).optional(),
+  listPrice: z.int().optional(),
+});
+
+const orderInputSchema = z.object({
+  orderNumber: textSchema,
+  branchId: recordIdSchema,
+  customerId: recordIdSchema,
+  lines: z.array(orderLineSchema),
+  discount: discountSchema,
+  rounding: roundingSchema,
+  subtotal: z.int(),
+  discountAmount: z.int(),
+  roundingAdjustment: z.int(),
+  total: z.int(),
+  dueDate: z.iso.date(),
+  note: textSchema,
+  trackingToken: textSchema,
+  dueAt: timestampSchema.nullish(),
+  pieceCount: z.int().nullish(),
+  fragrance: textSchema.nullish(),
+});
+
+const orderDetailsSchema = z.object({
+  note: textSchema,
+  dueDate: z.iso.date(),
+  dueAt: timestampSchema.nullable(),
+  pieceCount: z.int().nullable(),
+  fragrance: textSchema.nullable(),
+  rackLocation: textSchema.nullable(),
+});
+
+const customerFieldsSchema = z.object({
+  name: textSchema,
+  phone: textSchema.nullable(),
+  address: textSchema,
+  note: textSchema,
+});
+
+const paymentInputSchema = z.object({
+  id: recordIdSchema,
+  amount: z.int(),
+  method: methodSchema,
+});
+
+const orderAmountSchema = z.object({
+  orderId: recordIdSchema,
+  amount: z.int(),
+  method: methodSchema,
+});
+
+const drawerInputSchema = z.object({
+  branchId: recordIdSchema,
+  amount: z.int(),
+  note: textSchema,
+});
+
+export const drawerClosingSchema = z
+  .object({
+    openingId: recordIdSchema,
+    openingFloat: z.int(),
+    expectedAmount: z.int(),
+    entries: z.array(
+      z.object({
+        id: recordIdSchema,
+        kind: z.enum(CASH_ENTRY_KINDS),
+        amount: z.int(),
+      }),
+    ),
+  })
+  .meta({id: 'DrawerClosing'});
+
+function createMutationSchema<
+  Type extends MutationType,
+  Payload extends z.ZodType,
+>(type: Type, payload: Payload) {
+  return z.object({
+    id: recordIdSchema,
+    type: z.literal(type),
+    memberId: recordIdSchema,
+    occurredAt: timestampSchema,
+    payload,
+  });
+}
+
+export const mutationSchema = z
+  .discriminatedUnion('type', [
+    createMutationSchema('customer.create', customerFieldsSchema),
+    createMutationSchema(
+      'customer.update',
+      z.object({
+        customerId: recordIdSchema,
+        changes: customerFieldsSchema.extend({archived: z.boolean()}).partial(),
+      }),
+    ),
+    createMutationSchema(
+      'order.create',
+      orderInputSchema.extend({payment: paymentInputSchema.nullable()}),
+    ),
+    createMutationSchema(
+      'order.update',
+      z.object({
+        orderId: recordIdSchema,
+        changes: orderDetailsSchema.partial(),
+      }),
+    ),
+    createMutationSchema(
+      'order.void',
+      z.object({orderId: recordIdSchema, reason: textSchema}),
+    ),
+    createMutationSchema(
+      'order.correct',
+      z.object({
+        orderId: recordIdSchema,
+        reason: textSchema,
+        replacement: orderInputSchema,
+      }),
+    ),
+    createMutationSchema(
+      'status.change',
+      z.object({
+        orderId: recordIdSchema,
+        toStatus: z.enum(PROGRESS_STATUSES),
+        rackLocation: textSchema.nullish(),
+        collectorName: textSchema.nullish(),
+      }),
+    ),
+    createMutationSchema(
+      'message.open',
+      z.object({orderId: recordIdSchema, status: z.enum(TEMPLATE_STATUSES)}),
+    ),
+    createMutationSchema('payment.create', orderAmountSchema),
+    createMutationSchema(
+      'payment.split',
+      z.object({
+        method: methodSchema,
+        allocations: z.array(
+          z.object({
+            id: recordIdSchema,
+            orderId: recordIdSchema,
+            amount: z.int(),
+          }),
+        ),
+      }),
+    ),
+    createMutationSchema(
+      'payment.reverse',
+      z.object({
+        orderId: recordIdSchema,
+        paymentId: recordIdSchema,
+        reason: textSchema,
+        replacement: paymentInputSchema.nullable(),
+      }),
+    ),
+    createMutationSchema('refund.create', orderAmountSchema),
+    createMutationSchema(
+      'expense.create',
+      z.object({
+        branchId: recordIdSchema,
+        category: z.enum(EXPENSE_CATEGORIES),
+        amount: z.int(),
+        method: methodSchema,
+        note: textSchema,
+      }),
+    ),
+    createMutationSchema(
+      'expense.void',
+      z.object({expenseId: recordIdSchema, reason: textSchema}),
+    ),
+    createMutationSchema('drawer.open', drawerInputSchema),
+    createMutationSchema('drawer.cashIn', drawerInputSchema),
+    createMutationSchema('drawer.cashOut', drawerInputSchema),
+    createMutationSchema(
+      'drawer.close',
+      drawerInputSchema.extend({closing: drawerClosingSchema}),
+    ),
+  ])
+  .meta({id: 'Mutation'}) satisfies z.ZodType<Mutation>;

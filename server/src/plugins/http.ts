@@ -1,0 +1,33 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCors from '@fastify/cors';
+import fastifyHelmet from '@fastify/helmet';
+import fastifyRateLimit from '@fastify/rate-limit';
+import fastifyPlugin from 'fastify-plugin';
+import {ApiError} from '../errors';
+
+export const httpPlugin = fastifyPlugin(async app => {
+  await app.register(fastifyHelmet);
+  // Any origin is safe: the API uses bearer tokens and no cookies.
+  await app.register(fastifyCors, {
+    methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['Content-Disposition', 'Retry-After'],
+    maxAge: 7_200,
+  });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    threshold: 4_096,
+    globalDecompression: false,
+  });
+  // A route opts in with `config: {rateLimit: {}}`.
+  await app.register(fastifyRateLimit, {
+    global: false,
+    max: app.config.ipRateLimit,
+    timeWindow: '1 minute',
+    errorResponseBuilder: (_request, {max, after}) =>
+      new ApiError(
+        429,
+        'rate_limited',
+        `The limit is ${max} requests per minute. Retry in ${after}.`,
+      ),
+  });
+});

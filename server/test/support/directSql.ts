@@ -1,0 +1,28 @@
+import pg from 'pg';
+import type {TestMember, TestUser} from './builders';
+
+/** Runs SQL under the member role and the member's context, with no route. */
+export function queryAsMember(
+  {app, identity}: TestMember,
+  statement: string,
+  values?: unknown[],
+) {
+  return app.database.runAsMember(identity, 'read', ({client}) =>
+    client.query(statement, values),
+  );
+}
+
+/** Runs SQL as the tables' owner, which row-level security does not restrict. */
+export async function queryAsTableOwner(
+  {app}: Pick<TestUser, 'app'>,
+  statement: string,
+  values?: unknown[],
+) {
+  const client = new pg.Client(app.config.databaseUrl);
+  await client.connect();
+  try {
+    return await client.query(statement, values);
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,4 @@
+export * from './apiClient';
+export * from './builders';
+export * from './directSql';
+export * from './testApp';
