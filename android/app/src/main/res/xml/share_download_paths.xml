@@ -1,0 +1,5 @@
+<!-- Replaces react-native-share's list, which lacks the external cache that react-native-view-shot may write to. -->
+<paths>
+    <cache-path name="cache" path="." />
+    <external-cache-path name="external_cache" path="." />
+</paths>
