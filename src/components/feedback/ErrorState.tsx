@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message: string;
+  onRetry: () => unknown;
+}
+
+export function ErrorState({title, message, onRetry}: ErrorStateProps) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="danger"
+      title={title ?? t('common.loadFailed')}
+      message={message}
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import {Switch} from '@rneui/themed';
+import {View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
+import {Text} from '../display/Text';
+
+export interface SwitchRowProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps) {
+  const {tw, colors} = useTheme();
+  return (
+    <View style={tw`min-h-12 flex-row items-center gap-3`}>
+      <View style={tw`flex-1`}>
+        <Text variant="subtitle">{label}</Text>
+        {hint ? (
+          <Text variant="caption" color="secondaryText">
+            {hint}
+          </Text>
+        ) : null}
+      </View>
+      <Switch
+        aria-label={label}
+        hitSlop={12}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        thumbColor={colors.onFill}
+        trackColor={{false: colors.secondaryText, true: colors.primary}}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+export {Divider} from '@rneui/themed';
+export type {DateRange} from './calendar/DatePicker';
+export {DateRangeSheet} from './calendar/DateRangeSheet';
+export {DateSheet} from './calendar/DateSheet';
+export {MonthCalendar} from './calendar/MonthCalendar';
+export {Button} from './controls/Button';
+export {Chip, ChipRow} from './controls/Chip';
+export {IconButton} from './controls/IconButton';
+export type {Option} from './controls/option';
+export {SearchField} from './controls/SearchField';
+export {SegmentedControl} from './controls/SegmentedControl';
+export {Touchable} from './controls/Touchable';
+export {AmountRow} from './display/AmountRow';
+export {AmountText} from './display/AmountText';
+export {Avatar} from './display/Avatar';
+export {Badge} from './display/Badge';
+export {Icon, type IconName} from './display/Icon';
+export {IconTile} from './display/IconTile';
+export {
+  METHOD_ICONS,
+  PAYMENT_STATE_TONES,
+  STATUS_APPEARANCE,
+} from './display/orderAppearance';
+export {ProgressBar} from './display/ProgressBar';
+export {Text} from './display/Text';
+export {Banner} from './feedback/Banner';
+export {EmptyState} from './feedback/EmptyState';
+export {InlineErrorBoundary} from './feedback/ErrorBoundary';
+export {ErrorState} from './feedback/ErrorState';
+export {Skeleton, SkeletonList} from './feedback/Skeleton';
+export {useToast} from './feedback/Toast';
+export {DateField, PickerField, SwitchField} from './forms/ChoiceFields';
+export {DiscardSheet} from './forms/DiscardSheet';
+export {FieldButton} from './forms/FieldButton';
+export {FieldFrame} from './forms/FieldFrame';
+export {Input} from './forms/Input';
+export {MoneyField, NumberField} from './forms/NumericFields';
+export {PasswordField} from './forms/PasswordField';
+export {PickerInput} from './forms/PickerInput';
+export {SwitchRow} from './forms/SwitchRow';
+export {TextField} from './forms/TextField';
+export {useDiscardGuard} from './forms/useDiscardGuard';
+export {Card} from './layout/Card';
+export {HeaderBar} from './layout/HeaderBar';
+export {Row} from './layout/Row';
+export {Screen} from './layout/Screen';
+export {ScreenLayout} from './layout/ScreenLayout';
+export {Section} from './layout/Section';
+export {TabScreen} from './layout/TabScreen';
+export {List} from './lists/List';
+export {ListGroup, ListGroupItem} from './lists/ListGroup';
+export {ListRow} from './lists/ListRow';
+export {SwipeRow, type SwipeAction} from './lists/SwipeRow';
+export {ActionSheet, type SheetAction} from './sheets/ActionSheet';
+export {BottomSheet, type SheetProps} from './sheets/BottomSheet';
+export {ConfirmSheet} from './sheets/ConfirmSheet';
+export {OptionSheet} from './sheets/OptionSheet';

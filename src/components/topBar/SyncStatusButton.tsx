@@ -1,0 +1,71 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useTheme} from '../../context/ThemeContext';
+import {useAppSelector} from '../../store/hooks';
+import {
+  selectFailedCount,
+  selectPendingCount,
+} from '../../store/outbox/selectors';
+import {selectIsOnline, selectSyncErrorCode} from '../../store/sync/selectors';
+import type {RootState} from '../../store/types';
+import {Touchable} from '../controls/Touchable';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
+
+const MAX_BADGE_COUNT = 99;
+
+const APPEARANCE = {
+  failed: {name: 'cloud-alert-outline', color: 'dangerText'},
+  offline: {name: 'cloud-off-outline', color: 'warningText'},
+  unreachable: {name: 'cloud-off-outline', color: 'warningText'},
+  pending: {name: 'cloud-upload-outline', color: 'primaryText'},
+  synced: {name: 'cloud-check-outline', color: 'successText'},
+} as const;
+
+function selectSyncStatus(state: RootState): keyof typeof APPEARANCE {
+  if (selectFailedCount(state) > 0) {
+    return 'failed';
+  }
+  if (!selectIsOnline(state)) {
+    return 'offline';
+  }
+  if (selectSyncErrorCode(state)) {
+    return 'unreachable';
+  }
+  return selectPendingCount(state) > 0 ? 'pending' : 'synced';
+}
+
+export function SyncStatusButton() {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const navigation = useNavigation();
+  const status = useAppSelector(selectSyncStatus);
+  const count = useAppSelector(
+    status === 'failed' ? selectFailedCount : selectPendingCount,
+  );
+
+  return (
+    <Touchable
+      aria-label={t(`navigation.syncStatus.${status}`, {count})}
+      onPress={() => navigation.navigate('Sync')}
+      style={tw`h-12 w-12 items-center justify-center`}>
+      <Icon {...APPEARANCE[status]} size={24} />
+      {count > 0 && (
+        <View
+          style={tw.style(
+            'absolute right-0.5 top-1 min-w-4.5 items-center rounded-full px-1 py-px',
+            status === 'failed' ? 'bg-dangerFill' : 'bg-neutralFill',
+          )}>
+          <Text
+            variant="small"
+            weight="bold"
+            color="onFill"
+            allowFontScaling={false}>
+            {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,12 @@
+import {createContext, useContext} from 'react';
+import type {Adapters} from '../adapters/Adapters';
+
+export const AdaptersContext = createContext<Adapters | undefined>(undefined);
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) {
+    throw new Error('useAdapters requires an AdaptersContext ancestor.');
+  }
+  return adapters;
+}

@@ -1,0 +1,5 @@
+import {TabScreen} from '../../components';
+
+export function OrderListScreen() {
+  return <TabScreen />;
+}
