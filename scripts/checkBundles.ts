@@ -8,7 +8,7 @@ const BYTECODE_TARGET_BYTES = 7_000_000;
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const DEVELOPMENT_SOURCE =
-  /^(dev|e2e|scripts|server|domain\/src\/testing)\/|node_modules\/(react-native-web|react-dom)\//;
+  /^(dev|e2e|scripts|server|domain\/testing)\/|node_modules\/(react-native-web|react-dom)\//;
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
