@@ -55,3 +55,13 @@ export {ActionSheet, type SheetAction} from './sheets/ActionSheet';
 export {BottomSheet, type SheetProps} from './sheets/BottomSheet';
 export {ConfirmSheet} from './sheets/ConfirmSheet';
 export {OptionSheet} from './sheets/OptionSheet';
+export {IntakeFields} from './orders/IntakeFields';
+export {
+  toDueValues,
+  toIntakeDetails,
+  toIntakeValues,
+  type IntakeValues,
+} from './orders/intakeValues';
+export {OrderSummary} from './orders/OrderSummary';
+export {TenderInput, TenderOutcome} from './orders/TenderInput';
+export {useTender, type Tender} from './orders/useTender';
