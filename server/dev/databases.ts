@@ -39,8 +39,18 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
+export async function createDatabaseIfMissing(name: string): Promise<void> {
+  const {rowCount} = await queryCluster(
+    'SELECT FROM pg_database WHERE datname = $1',
+    [name],
+  );
+  if (rowCount === 0) {
+    await queryCluster(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+  }
+}
+
 export async function dropDatabase(name: string): Promise<void> {
-  const statement = `DROP DATABASE IF EXISTS ${name}`;
+  const statement = `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`;
   // FORCE is the fallback: for an ordinary account it fails during autovacuum.
   await queryCluster(statement).catch(() =>
     queryCluster(`${statement} WITH (FORCE)`),

@@ -174,10 +174,8 @@ CREATE POLICY member_read ON services FOR SELECT TO kilau_member
   USING (business_id = (SELECT current_business_id()));
 CREATE POLICY owner_insert ON services FOR INSERT TO kilau_member
   WITH CHECK (business_id = (SELECT current_business_id()) AND (SELECT is_owner()));
--- An employee's offline order brings a deleted service back as inactive.
-CREATE POLICY member_update ON services FOR UPDATE TO kilau_member
-  USING (business_id = (SELECT current_business_id()) AND ((SELECT is_owner()) OR deleted))
-  WITH CHECK (business_id = (SELECT current_business_id()) AND ((SELECT is_owner()) OR NOT active));
+CREATE POLICY owner_update ON services FOR UPDATE TO kilau_member
+  USING (business_id = (SELECT current_business_id()) AND (SELECT is_owner()));
 
 CREATE POLICY member_read ON message_templates FOR SELECT TO kilau_member
   USING (business_id = (SELECT current_business_id()));

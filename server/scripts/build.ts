@@ -9,6 +9,7 @@ await build({
   entryPoints: {
     server: 'src/server.ts',
     migrate: 'src/commands/migrate.ts',
+    afterRestore: 'src/commands/afterRestore.ts',
   },
   outdir: OUTPUT_DIRECTORY,
   bundle: true,

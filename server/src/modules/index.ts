@@ -10,6 +10,7 @@ import {healthRoutes} from './health/routes';
 import {importRoutes} from './imports/routes';
 import {inviteRoutes} from './invites/routes';
 import {orderRoutes} from './orders/routes';
+import {passwordResetRoutes} from './passwordReset/routes';
 import {reportRoutes} from './reports/routes';
 import {serviceRoutes} from './services/routes';
 import {settingsRoutes} from './settings/routes';
@@ -29,6 +30,7 @@ export const ROUTE_PLUGINS = [
   exportRoutes,
   trackingRoutes,
   authRoutes,
+  passwordResetRoutes,
   accountRoutes,
   businessRoutes,
   deviceRoutes,

@@ -1,3 +1,8 @@
+import {
+  describeValidationError,
+  validateText,
+  type ValidationResult,
+} from '@kilau/domain';
 import {z} from 'zod';
 import {ERROR_CODES} from '../errors';
 
@@ -6,19 +11,24 @@ export const idSchema = z.guid().toLowerCase();
 export const idParamsSchema = z.object({id: idSchema});
 export const noContentSchema = z.undefined().describe('No content');
 
-/** PostgreSQL stores neither U+0000 nor, in JSON, a lone surrogate. */
-const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+/** Adds one of the domain's validators to `schema`. */
+export function withValidator<Schema extends z.ZodType>(
+  schema: Schema,
+  validate: (value: z.output<Schema>) => ValidationResult,
+): Schema {
+  return schema.superRefine((value, context) => {
+    const error = validate(value);
+    if (error) {
+      context.addIssue(describeValidationError(error));
+    }
+  });
+}
 
 /** Trimmed text of at most `maxLength` characters. */
 export function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength)
-    .refine(
-      text => !UNSTORABLE_CHARACTER.test(text),
-      'Must not contain U+0000 or a lone surrogate',
-    );
+  return withValidator(z.string().trim(), text =>
+    validateText(text, maxLength),
+  );
 }
 
 export const errorCodeSchema = z.enum(ERROR_CODES).meta({id: 'ErrorCode'});

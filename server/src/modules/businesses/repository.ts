@@ -1,6 +1,7 @@
 import type {Business} from '@kilau/domain';
 import {sql} from 'kysely';
 import type {Transaction} from '../../database/connection';
+import type {MemberTransaction} from '../../database/database';
 
 export const BUSINESS_COLUMNS = [
   'id',
@@ -31,4 +32,24 @@ export async function incrementVersion({query}: Transaction): Promise<number> {
     .selectNoFrom(sql<number>`increment_version()`.as('version'))
     .executeTakeFirstOrThrow();
   return version;
+}
+
+/** Row-level security leaves only the current business. */
+export function getBusiness({query}: Transaction): Promise<Business> {
+  return query
+    .selectFrom('businesses')
+    .select(BUSINESS_COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function updateBusiness(
+  {query, member, version}: MemberTransaction,
+  changes: Partial<Omit<Business, 'id' | 'version'>>,
+): Promise<Business> {
+  return query
+    .updateTable('businesses')
+    .set({...changes, version})
+    .where('id', '=', member.businessId)
+    .returning(BUSINESS_COLUMNS)
+    .executeTakeFirstOrThrow();
 }
