@@ -7,7 +7,6 @@ export const healthRoutes: FastifyPluginAsyncZod = async app => {
     '/health',
     {
       config: {isPublic: true},
-      logLevel: 'warn',
       schema: {
         summary: 'Check that the database answers',
         response: {200: z.object({status: z.literal('ok')})},

@@ -1,0 +1,108 @@
+import {describe, expect, it, onTestFinished} from 'vitest';
+import {
+  createEmptyDatabase,
+  createTemporaryDatabase,
+  queryCluster,
+  type TemporaryDatabase,
+} from '../dev/databases';
+import {loadConfig} from '../src/config';
+import {migrateDatabase} from '../src/migrations';
+import {buildAppForTest, queryAsTableOwner} from './support';
+
+function buildAppOn(database: TemporaryDatabase) {
+  onTestFinished(() => database.drop());
+  return buildAppForTest({
+    environment: {DATABASE_URL: database.url, LOG_LEVEL: 'silent'},
+  });
+}
+
+describe('configuration', () => {
+  const environment = {
+    DATABASE_URL: 'postgres://localhost/kilau',
+    JWT_SECRET: 'x'.repeat(32),
+  };
+
+  it.each(['DATABASE_URL', 'JWT_SECRET'])('has no default for %s', name => {
+    expect(() => loadConfig({...environment, [name]: undefined})).toThrow(name);
+  });
+
+  it('refuses a short JWT_SECRET', () => {
+    expect(() => loadConfig({...environment, JWT_SECRET: 'short'})).toThrow(
+      '>=32 characters',
+    );
+  });
+
+  it('treats an empty variable as unset', () => {
+    expect(loadConfig({...environment, SMTP_URL: ''}).smtpUrl).toBeUndefined();
+  });
+
+  it.each([
+    ['false', false],
+    ['true', true],
+    ['10.0.0.0/8', '10.0.0.0/8'],
+  ])('reads TRUST_PROXY=%s', (TRUST_PROXY, expected) => {
+    expect(loadConfig({...environment, TRUST_PROXY}).trustProxy).toBe(expected);
+  });
+});
+
+describe('start-up', () => {
+  it('fails when a table has no row-level security', async () => {
+    const app = await buildAppOn(await createTemporaryDatabase());
+    await queryAsTableOwner(
+      {app},
+      'ALTER TABLE orders DISABLE ROW LEVEL SECURITY',
+    );
+
+    await expect(app.ready()).rejects.toThrow(
+      'Row-level security is not active for role kilau_member on: orders.',
+    );
+  });
+
+  it('names the migrate command when the database has no tables', async () => {
+    const app = await buildAppOn(await createEmptyDatabase());
+
+    await expect(app.ready()).rejects.toThrow('npm run migrate');
+  });
+});
+
+describe('migration', () => {
+  it('is applied by one of two instances that start at once', async () => {
+    const database = await createEmptyDatabase();
+    onTestFinished(() => database.drop());
+
+    const results = await Promise.all([
+      migrateDatabase(database.url),
+      migrateDatabase(database.url),
+    ]);
+
+    expect(results.filter(names => names.length > 0)).toHaveLength(1);
+  });
+});
+
+describe('health', () => {
+  it('recovers after the database has closed its connections', async () => {
+    const app = await buildAppOn(await createTemporaryDatabase());
+    await app.inject('/health');
+
+    await queryAsTableOwner(
+      {app},
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND backend_type = 'client backend'
+         AND pid <> pg_backend_pid()`,
+    );
+
+    await expect
+      .poll(async () => (await app.inject('/health')).statusCode)
+      .toBe(200);
+  });
+
+  it('is 503 when the database is gone', async () => {
+    const database = await createTemporaryDatabase();
+    const app = await buildAppOn(database);
+    await app.ready();
+
+    await queryCluster(`DROP DATABASE ${database.name} WITH (FORCE)`);
+
+    expect((await app.inject('/health')).statusCode).toBe(503);
+  });
+});
