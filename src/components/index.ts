@@ -65,3 +65,5 @@ export {
 export {OrderSummary} from './orders/OrderSummary';
 export {TenderInput, TenderOutcome} from './orders/TenderInput';
 export {useTender, type Tender} from './orders/useTender';
+export {useSheet} from './sheets/useSheet';
+export {useSheetDiscardGuard} from './sheets/useSheetDiscardGuard';
