@@ -26,6 +26,13 @@ export const ERROR_CODES = [
   'last_active_branch',
   'branch_inactive',
   'customer_has_orders',
+  'import_file_too_large',
+  'import_too_many_rows',
+  'import_file_unreadable',
+  'import_file_empty',
+  'import_name_column_missing',
+  'import_price_column_missing',
+  'import_unit_column_missing',
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 

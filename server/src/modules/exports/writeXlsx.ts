@@ -8,7 +8,7 @@ import {
   renderSheetStart,
   renderWorkbookParts,
   SHEET_END,
-} from './xlsx-parts';
+} from './xlsxParts';
 
 /** Excel's limit, including the header row. */
 const MAX_SHEET_ROW_COUNT = 1_048_576;
@@ -18,12 +18,13 @@ const COMPRESSION_LEVEL = 1;
 /** Rows beyond `maxRowCount` continue on further sheets. */
 export function writeXlsx(
   table: Table,
+  title: string,
   maxRowCount = MAX_SHEET_ROW_COUNT,
 ): Readable {
   const archive = new ZipFile();
   const output = new PassThrough();
   Promise.all([
-    addWorkbook(archive, table, maxRowCount),
+    addWorkbook(archive, table, title, maxRowCount),
     pipeline(archive.outputStream, output),
   ]).catch((error: Error) => output.destroy(error));
   return output;
@@ -32,6 +33,7 @@ export function writeXlsx(
 async function addWorkbook(
   archive: ZipFile,
   table: Table,
+  title: string,
   maxRowCount: number,
 ): Promise<void> {
   const pages = table.pages[Symbol.asyncIterator]();
@@ -61,9 +63,7 @@ async function addWorkbook(
   const sheetNames: string[] = [];
   do {
     const sheetNumber = sheetNames.length + 1;
-    sheetNames.push(
-      sheetNumber === 1 ? table.title : `${table.title} ${sheetNumber}`,
-    );
+    sheetNames.push(sheetNumber === 1 ? title : `${title} ${sheetNumber}`);
     const sheet = Readable.from(generateSheet(), {objectMode: false});
     archive.addReadStream(sheet, getSheetPath(sheetNumber), {
       compressionLevel: COMPRESSION_LEVEL,

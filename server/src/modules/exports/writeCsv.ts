@@ -1,7 +1,7 @@
 import {Readable} from 'node:stream';
 import type {Language} from '@kilau/domain';
 import Papa from 'papaparse';
-import {escapeFormula} from './csv-formula';
+import {escapeFormula} from './csvFormula';
 import type {Cell, Table} from './table';
 
 /** What Excel expects under each language's regional settings. */
