@@ -28,7 +28,10 @@ export function createPool({databaseUrl, size, onError}: PoolOptions): pg.Pool {
     max: size,
     connectionTimeoutMillis: 10_000,
     // A query outside a transaction helper has no context and sees no rows.
-    options: '-c role=kilau_member',
+    // JIT compilation takes longer than any of this server's queries.
+    options: '-c role=kilau_member -c jit=off',
+    // Statements that are started together share one round trip.
+    pipeline: true,
     types: createTypeParsers(),
   });
   // An `error` event without a listener ends the process. The pool listens to

@@ -7,6 +7,7 @@ import type {
   Service,
 } from '@kilau/domain';
 import type {Generated, JSONColumnType} from 'kysely';
+import type {BookTables} from './bookTables';
 
 // Names are camelCase here and snake_case in SQL. Timestamps are ISO strings.
 
@@ -21,7 +22,7 @@ type TenantTable<Row, DefaultedKeys extends keyof Row = never> = WithDefaults<
   DefaultedKeys
 > & {businessId: string};
 
-export interface Tables {
+export interface Tables extends BookTables {
   users: {
     id: Generated<string>;
     email: string;

@@ -1,4 +1,6 @@
+import {isValidDate} from '@kilau/domain';
 import {z} from 'zod';
+import {idSchema} from './common';
 
 export const pageLimitSchema = z.coerce
   .number()
@@ -7,41 +9,22 @@ export const pageLimitSchema = z.coerce
   .max(200)
   .default(50);
 
-/** Year 0 is valid in ISO 8601 but not in PostgreSQL. */
 export const queryDateSchema = z.iso
   .date()
-  .refine(date => date >= '0001', 'The year must be at least 1');
+  .refine(isValidDate, 'Expected a date from 1970 to 2999');
 
-/** The sort key of a page's last row. Lists are sorted newest first. */
-export interface PagePosition {
-  businessDate: string;
-  timestamp: string;
-  id: string;
-}
-
+/** The sort key of a row in a list that is sorted newest first. */
 const positionSchema = z.object({
-  businessDate: queryDateSchema,
-  timestamp: z.iso
-    .datetime({precision: 3})
-    .refine(timestamp => timestamp >= '0001', 'The year must be at least 1'),
-  id: z.guid(),
+  businessDate: z.iso.date(),
+  timestamp: z.iso.datetime(),
+  id: idSchema,
 });
+export type PagePosition = z.output<typeof positionSchema>;
 
 export const pageCursorSchema = z
   .string()
-  .transform(cursor => {
+  .transform((cursor): unknown => {
     const [businessDate, timestamp, id] = cursor.split('_');
     return {businessDate, timestamp, id};
   })
   .pipe(positionSchema);
-
-/** The cursor after `rows`, or `null` when they do not fill a page. */
-export function getNextCursor(
-  rows: PagePosition[],
-  limit: number,
-): string | null {
-  const lastRow = rows[limit - 1];
-  return lastRow
-    ? `${lastRow.businessDate}_${lastRow.timestamp}_${lastRow.id}`
-    : null;
-}

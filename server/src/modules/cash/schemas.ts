@@ -6,7 +6,7 @@ import {
   type Expense,
 } from '@kilau/domain';
 import {z} from 'zod';
-import {drawerClosingSchema} from '../sync/mutation-schemas';
+import {drawerClosingSchema} from '../sync/mutationSchemas';
 
 const cashRecordSchema = z.object({
   id: z.string(),

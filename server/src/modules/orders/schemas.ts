@@ -1,16 +1,17 @@
 import {LIMITS, ORDER_STATUSES, PAYMENT_STATES} from '@kilau/domain';
 import {z} from 'zod';
+import {customerSchema} from '../../schemas/business';
+import {createTextSchema, idSchema} from '../../schemas/common';
 import {
   pageCursorSchema,
   pageLimitSchema,
   queryDateSchema,
 } from '../../schemas/paging';
-import {customerSchema} from '../customers/schemas';
-import {orderSchema} from './record-schemas';
+import {orderSchema} from './recordSchemas';
 
 export const orderQuerySchema = z.object({
-  branchId: z.guid().optional(),
-  customerId: z.guid().optional(),
+  branchId: idSchema.optional(),
+  customerId: idSchema.optional(),
   status: z.enum(ORDER_STATUSES).optional(),
   paymentState: z
     .enum([...PAYMENT_STATES, 'outstanding'])
@@ -18,11 +19,7 @@ export const orderQuerySchema = z.object({
     .describe('`outstanding` is an order with a balance that is not void'),
   from: queryDateSchema.optional(),
   to: queryDateSchema.optional(),
-  search: z
-    .string()
-    .trim()
-    .max(LIMITS.nameLength)
-    .refine(text => !text.includes('\0'), 'Text must not contain U+0000')
+  search: createTextSchema(LIMITS.nameLength)
     .optional()
     .describe(
       "The start of an order number, a phone number or a word of the customer's name",

@@ -1,4 +1,5 @@
 import {
+  countDaysBetween,
   EXPENSE_CATEGORIES,
   LIMITS,
   PAYMENT_METHODS,
@@ -6,34 +7,28 @@ import {
   type Report,
 } from '@kilau/domain';
 import {z} from 'zod';
+import {idSchema} from '../../schemas/common';
 import {
   pageCursorSchema,
   pageLimitSchema,
   queryDateSchema,
 } from '../../schemas/paging';
-import {paymentSchema} from '../orders/record-schemas';
-
-const DAY_MILLISECONDS = 86_400_000;
+import {paymentSchema} from '../orders/recordSchemas';
 
 export const reportQuerySchema = z
   .object({
     from: queryDateSchema,
     to: queryDateSchema,
-    branch: z.guid().optional().describe('All branches when omitted'),
+    branch: idSchema.optional().describe('All branches when omitted'),
   })
   .refine(({from, to}) => from <= to, {
     path: ['to'],
     error: '`to` must not be before `from`',
   })
-  .refine(
-    ({from, to}) =>
-      Date.parse(to) - Date.parse(from) <
-      LIMITS.reportRangeDays * DAY_MILLISECONDS,
-    {
-      path: ['to'],
-      error: `The range must not exceed ${LIMITS.reportRangeDays} days`,
-    },
-  );
+  .refine(({from, to}) => countDaysBetween(from, to) < LIMITS.reportRangeDays, {
+    path: ['to'],
+    error: `The range must not exceed ${LIMITS.reportRangeDays} days`,
+  });
 export type ReportQuery = z.output<typeof reportQuerySchema>;
 
 const activityTotalsSchema = z.object({

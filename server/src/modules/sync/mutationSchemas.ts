@@ -1,5 +1,4 @@
-// The in-memory server shares this file, so it imports nothing from the server.
-// It checks shapes only: limits and arithmetic are checked by applyMutation.
+// These schemas check shapes only: limits and arithmetic are checked by applyMutation.
 import {
   CASH_ENTRY_KINDS,
   DISCOUNT_TYPES,
@@ -15,7 +14,7 @@ import {
 import {z} from 'zod';
 
 /** Lowercase only, because PostgreSQL returns a uuid in that form. */
-export const recordIdSchema = z
+const recordIdSchema = z
   .string()
   .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
 

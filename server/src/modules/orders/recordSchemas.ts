@@ -7,7 +7,7 @@ import {
   type Order,
 } from '@kilau/domain';
 import {z} from 'zod';
-import {discountSchema, roundingSchema} from '../sync/mutation-schemas';
+import {discountSchema, roundingSchema} from '../sync/mutationSchemas';
 
 const orderLineSchema = z.object({
   id: z.string(),

@@ -1,0 +1,8 @@
+export {createStaffActivity} from './createStaffActivity';
+export {getMutationActivities} from './getMutationActivities';
+export {
+  ACTIVITY_KINDS,
+  type Activity,
+  type ActivityEntry,
+  type ActivityKind,
+} from './types';
