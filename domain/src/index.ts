@@ -1,6 +1,7 @@
 export * from './activity';
 export * from './catalog/pricing';
 export * from './catalog/turnaround';
+export * from './dashboard';
 export * from './dates';
 export * from './drawer/cashEntries';
 export * from './drawer/shifts';
