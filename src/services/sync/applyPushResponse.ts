@@ -1,0 +1,69 @@
+import {ApiError} from '../api/ApiError';
+import type {ApiResponse} from '../api/types';
+import type {LocalDatabase} from '../database/LocalDatabase';
+import {getUnsyncedIds, referencesAny} from '../outbox/dependencies';
+import type {OutboxEntry} from '../outbox/Outbox';
+
+export type PushResponse = ApiResponse<'post', '/sync/push'>;
+
+export interface PushFailure {
+  entry: OutboxEntry;
+  errorCode: string;
+}
+
+/**
+ * Stores the returned records, and only then removes the synced entries: after
+ * a kill between the two, the entries are still shown and are pushed again.
+ */
+export function applyPushResponse(
+  database: LocalDatabase,
+  batch: readonly OutboxEntry[],
+  response: PushResponse,
+): PushFailure[] {
+  database.putRecords(response);
+  const resultsById = new Map(response.results.map(item => [item.id, item]));
+  const failures: PushFailure[] = [];
+  for (const entry of batch) {
+    const result = resultsById.get(entry.mutation.id);
+    if (result === undefined) {
+      const message = `No result for mutation ${entry.mutation.id}`;
+      throw new ApiError('invalid_response', 200, message);
+    }
+    if (result.syncState === 'synced') {
+      database.removeEntry(entry);
+    } else {
+      failures.push({entry, errorCode: result.errorCode ?? 'unknown_error'});
+    }
+  }
+  return failures;
+}
+
+/** An entry that failed only because its dependency did stays pending. */
+export function markFailures(
+  database: LocalDatabase,
+  failures: readonly PushFailure[],
+  uploaderKey: string,
+) {
+  const unsyncedIds = getUnsyncedIds(database.getEntries());
+  for (const {entry, errorCode} of failures) {
+    if (!referencesAny(entry.mutation, unsyncedIds)) {
+      database.outbox.markFailed(entry, errorCode, uploaderKey);
+    }
+  }
+}
+
+/** What one member was refused, or could not see, another may upload. */
+export function retryAccessFailures(
+  database: LocalDatabase,
+  uploaderKey: string,
+) {
+  for (const entry of database.getEntries()) {
+    const {errorCode, failedUploaderKey} = entry;
+    if (
+      failedUploaderKey !== uploaderKey &&
+      (errorCode === 'forbidden' || errorCode?.endsWith('_not_found'))
+    ) {
+      database.outbox.markPending(entry);
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import type {Clock} from '../../adapters/clock/Clock';
+import type {RecordStorage} from '../../adapters/recordStorage/RecordStorage';
+import {readJson} from '../storage/readJson';
+
+const SERVER_TIME_KEY = 'installation/serverTime';
+
+/** The phone's clock, except that it is never before the last `serverTime`. */
+export class BusinessClock {
+  private minimumTime: number;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly storage: RecordStorage,
+  ) {
+    this.minimumTime = readJson<number>(storage, SERVER_TIME_KEY) ?? 0;
+  }
+
+  getTimestamp(): string {
+    const time = Math.max(this.clock.getTime(), this.minimumTime);
+    return new Date(time).toISOString();
+  }
+
+  /**
+   * While the phone's clock is behind, each call advances the time by 1 ms, so
+   * that records which are sorted by time keep their sequence.
+   */
+  createMutationTimestamp(): string {
+    if (this.clock.getTime() < this.minimumTime) {
+      this.minimumTime += 1;
+    }
+    return this.getTimestamp();
+  }
+
+  /** Returns how many milliseconds the phone's clock is ahead of `serverTime`. */
+  setServerTime(serverTime: string): number {
+    this.minimumTime = Date.parse(serverTime);
+    this.storage.setItem(SERVER_TIME_KEY, JSON.stringify(this.minimumTime));
+    return this.clock.getTime() - this.minimumTime;
+  }
+}

@@ -1,0 +1,3 @@
+import type {RootState} from '../types';
+
+export const selectDashboard = (state: RootState) => state.records.dashboard;

@@ -1,0 +1,17 @@
+import {combineReducers} from '@reduxjs/toolkit';
+
+import {serverApi} from './api/serverApi';
+import {outboxReducer} from './outbox/reducer';
+import {preferencesSlice} from './preferences/slice';
+import {recordsReducer} from './records/reducer';
+import {sessionSlice} from './session/slice';
+import {syncSlice} from './sync/slice';
+
+export const rootReducer = combineReducers({
+  outbox: outboxReducer,
+  preferences: preferencesSlice.reducer,
+  records: recordsReducer,
+  serverApi: serverApi.reducer,
+  session: sessionSlice.reducer,
+  sync: syncSlice.reducer,
+});

@@ -1,0 +1,16 @@
+import {all, call} from 'redux-saga/effects';
+
+import type {Services} from '../services/createServices';
+import {deviceSaga} from './device/saga';
+import {sessionSaga} from './session/saga';
+import {syncSaga} from './sync/saga';
+import {timeSaga} from './time/saga';
+
+export function* rootSaga(services: Services) {
+  yield all([
+    call(deviceSaga, services),
+    call(sessionSaga, services),
+    call(syncSaga, services),
+    call(timeSaga, services),
+  ]);
+}
