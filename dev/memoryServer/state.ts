@@ -33,11 +33,11 @@ interface Invite {
   used: boolean;
 }
 
-interface Device {
+interface DeviceSync {
   deviceCode: string;
-  branchId: string | null;
+  branchId: string;
   memberId: string;
-  lastSyncedAt: string | null;
+  lastSyncedAt: string;
 }
 
 /** Everything that belongs to one business. */
@@ -52,7 +52,9 @@ export interface Tenant {
   orders: Map<string, Order>;
   expenses: Map<string, Expense>;
   drawerEvents: Map<string, DrawerEvent>;
-  devices: Map<string, Device>;
+  deviceCodesByInstallationId: Map<string, string>;
+  /** By device code and branch. */
+  deviceSyncs: Map<string, DeviceSync>;
   appliedMutationIds: Set<string>;
 }
 
@@ -95,7 +97,8 @@ export function createTenant(business: Business): Tenant {
     orders: new Map(),
     expenses: new Map(),
     drawerEvents: new Map(),
-    devices: new Map(),
+    deviceCodesByInstallationId: new Map(),
+    deviceSyncs: new Map(),
     appliedMutationIds: new Set(),
   };
 }

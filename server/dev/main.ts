@@ -5,6 +5,7 @@ import type {Mailer} from '../src/mail/mailer';
 import {migrateDatabase} from '../src/migrations';
 import {createDevelopmentConfig} from './config';
 import {createDatabaseIfMissing, getDatabaseUrl} from './databases';
+import {seedDemoShop} from './seed';
 
 const printingMailer: Mailer = {
   async sendMail({to, subject, text}) {
@@ -25,6 +26,7 @@ await runCommand(async () => {
     }),
     mailer: printingMailer,
   });
+  await seedDemoShop(app);
   const address = await listenUntilSignal(app);
   console.log(`API listening at ${address}`);
 });

@@ -116,18 +116,13 @@ export const businessRoutes: Routes = {
   'DELETE /branches/:id': request => updateBranch(request, {active: false}),
 
   'PUT /devices/:id'(request) {
-    const {tenant, member} = requireMember(request);
-    const device = tenant.devices.get(request.id) ?? {
-      deviceCode: getDeviceCode(tenant.devices.size),
-      branchId: member.branchId,
-      memberId: member.id,
-      lastSyncedAt: null,
-    };
-    tenant.devices.set(request.id, device);
-    return {deviceCode: device.deviceCode};
+    const codes = requireMember(request).tenant.deviceCodesByInstallationId;
+    const deviceCode = codes.get(request.id) ?? getDeviceCode(codes.size);
+    codes.set(request.id, deviceCode);
+    return {deviceCode};
   },
 
   'GET /devices': request => ({
-    devices: [...requireOwner(request).devices.values()],
+    devices: [...requireOwner(request).deviceSyncs.values()],
   }),
 };

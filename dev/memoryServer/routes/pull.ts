@@ -42,8 +42,8 @@ export const pullRoutes: Routes = {
     const listChanged = <Stored extends VersionedRecord>(
       table: Map<string, Stored>,
     ) => [...table.values()].filter(({version}) => version > cursor.version);
-    const isInBranch = ({branchId}: {branchId: string}) =>
-      branchId === query.branchId;
+    const isInBranch = (record: {branchId: string}) =>
+      record.branchId === query.branchId;
     const isInWindow = ({createdAt}: {createdAt: string}) =>
       createdAt >= cursor.windowStart;
     const changes = {
@@ -75,11 +75,15 @@ export const pullRoutes: Routes = {
     const hasMore = firstOmittedVersion !== undefined;
     const endVersion = hasMore ? firstOmittedVersion - 1 : tenant.version;
 
-    const device = tenant.devices.get(query.installationId ?? '');
-    if (device && !hasMore) {
-      device.branchId = query.branchId ?? device.branchId;
-      device.memberId = member.id;
-      device.lastSyncedAt = serverTime;
+    const {branchId, installationId = ''} = query;
+    const deviceCode = tenant.deviceCodesByInstallationId.get(installationId);
+    if (branchId && deviceCode !== undefined && !hasMore) {
+      tenant.deviceSyncs.set(`${deviceCode}/${branchId}`, {
+        deviceCode,
+        branchId,
+        memberId: member.id,
+        lastSyncedAt: serverTime,
+      });
     }
     return {
       epoch: state.epoch,

@@ -89,11 +89,10 @@ export const staffRoutes: Routes = {
   'POST /invites/redeem'(request: RouteRequest<{inviteCode: string}>) {
     const {state, body} = request;
     const user = requireUser(request);
-    const invite = requireRecord(
-      state.invitesByCode,
-      body.inviteCode,
-      'invite_not_found',
-    );
+    const invite = state.invitesByCode.get(body.inviteCode);
+    if (!invite) {
+      throw new HttpError(410, 'invite_not_found');
+    }
     if (invite.used || Date.parse(invite.expiresAt) <= state.getTime()) {
       throw new HttpError(410, 'invite_expired');
     }
