@@ -1,3 +1,6 @@
 import type {StackRoute} from '../../navigation/types';
+import {PrinterScreen} from './PrinterScreen';
 
-export const printerRoutes: StackRoute[] = [];
+export const printerRoutes: StackRoute[] = [
+  {name: 'Printer', component: PrinterScreen},
+];

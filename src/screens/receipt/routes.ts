@@ -1,3 +1,6 @@
 import type {StackRoute} from '../../navigation/types';
+import {ReceiptScreen} from './ReceiptScreen';
 
-export const receiptRoutes: StackRoute[] = [];
+export const receiptRoutes: StackRoute[] = [
+  {name: 'Receipt', component: ReceiptScreen},
+];

@@ -1,3 +1,6 @@
 import type {StackRoute} from '../../navigation/types';
+import {ScannerScreen} from './ScannerScreen';
 
-export const scannerRoutes: StackRoute[] = [];
+export const scannerRoutes: StackRoute[] = [
+  {name: 'Scanner', component: ScannerScreen},
+];

@@ -8,41 +8,22 @@ import {
   type PaymentMethod,
 } from '@kilau/domain';
 
+import {
+  formatDiscountLabel,
+  formatLineMeasurement,
+  formatLinePrice,
+} from '../../utils/orderText';
 import type {PaperRow} from '../printing/PaperDocument';
 import type {PaperLocale} from './ReceiptSource';
 
-export function buildLineRow(
-  line: OrderLine,
-  {t, format}: PaperLocale,
-): PaperRow {
-  const quantity =
-    line.unit === 'item'
-      ? format.number(line.quantity)
-      : format.quantity(line.quantity, line.unit);
-  const details: string[] = [];
-  if (line.dimensions) {
-    const {length, width} = line.dimensions;
-    details.push(
-      t('receipt.paper.dimensions', {
-        length: format.number(length),
-        width: format.number(width),
-      }),
-    );
-  }
-  if (line.measuredQuantity !== undefined) {
-    details.push(
-      t('receipt.paper.measuredWeight', {
-        measured: format.quantity(line.measuredQuantity, line.unit),
-        billed: quantity,
-      }),
-    );
-  }
-  details.push(`${quantity} × ${format.rupiah(line.unitPrice)}`);
+export function buildLineRow(line: OrderLine, {format}: PaperLocale): PaperRow {
+  const measurement = formatLineMeasurement(line, format);
+  const price = formatLinePrice(line, format);
   return {
     kind: 'item',
     label: line.serviceName,
     value: format.rupiah(line.lineTotal),
-    details,
+    details: measurement ? [measurement, price] : [price],
   };
 }
 
@@ -59,12 +40,7 @@ export function buildTotalRows(
     },
   ];
   if (order.discountAmount > 0) {
-    const label =
-      order.discount.type === 'percent'
-        ? t('receipt.paper.percentDiscount', {
-            percent: format.number(order.discount.value),
-          })
-        : t('common.discount');
+    const label = formatDiscountLabel(order.discount, format);
     rows.push({
       kind: 'amount',
       label,

@@ -30,7 +30,11 @@ export function buildReceipt(
   return {
     title: business.name,
     headerLines: [
-      joinPresent(branch.name, branch.address, branch.phone),
+      joinPresent(
+        branch.name,
+        branch.address,
+        branch.phone && formatPhoneNumber(branch.phone),
+      ),
       business.receiptHeader,
     ].filter(Boolean),
     mark: joinPresent(
