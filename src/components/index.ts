@@ -71,3 +71,4 @@ export {useSheet} from './sheets/useSheet';
 export {useSheetDiscardGuard} from './sheets/useSheetDiscardGuard';
 export {FormError} from './forms/FormError';
 export {LanguageSheet} from './sheets/LanguageSheet';
+export {Keypad, type KeypadKey} from './controls/Keypad';

@@ -1,0 +1,85 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner, IconButton, Screen} from '../../components';
+import {useTheme} from '../../context';
+import {selectCustomerById} from '../../store/customers/selectors';
+import {CASHIER_STEPS} from '../../store/draft/orderDraft';
+import {useAppSelector} from '../../store/hooks';
+import {useCashier} from './CashierContext';
+
+/** The name of the draft's customer, or '' before one is chosen. */
+export function useDraftCustomerName(): string {
+  const {form} = useCashier();
+  const customerId = useWatch({control: form.control, name: 'customerId'});
+  return useAppSelector(
+    state => (customerId && selectCustomerById(state, customerId)?.name) ?? '',
+  );
+}
+
+interface StepLayoutProps extends Pick<
+  ComponentProps<typeof Screen>,
+  'footer' | 'scrollable' | 'wide' | 'children'
+> {
+  action?: ReactNode;
+}
+
+export function StepLayout({action, ...screenProps}: StepLayoutProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const {form, step, correctedOrder, isDraftStored, setSheet, discardDraft} =
+    useCashier();
+  const hasLines = useWatch({control: form.control, name: 'lines'}).length > 0;
+  const customerName = useDraftCustomerName();
+  // A correction takes no payment: the money already paid carries over.
+  const steps = correctedOrder ? CASHIER_STEPS.slice(0, -1) : CASHIER_STEPS;
+  const stepIndex = steps.indexOf(step);
+  const screenTitle = correctedOrder
+    ? t('cashier.correctionTitle', {orderNumber: correctedOrder.orderNumber})
+    : t('cashier.title');
+
+  return (
+    <Screen
+      {...screenProps}
+      title={step === 'customer' ? screenTitle : customerName}
+      subtitle={t('cashier.stepCaption', {
+        stepNumber: stepIndex + 1,
+        stepCount: steps.length,
+        step: t(`cashier.step.${step}`),
+      })}
+      actions={
+        <>
+          {action}
+          {hasLines && !correctedOrder && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('cashier.draft.discard')}
+              onPress={() =>
+                setSheet({kind: 'discard', onDiscard: discardDraft})
+              }
+            />
+          )}
+        </>
+      }
+      headerContent={
+        <View aria-hidden style={tw`flex-row gap-1.5`}>
+          {steps.map((name, index) => (
+            <View
+              key={name}
+              style={tw.style(
+                'h-1 flex-1 rounded-full',
+                index <= stepIndex ? 'bg-primary' : 'bg-border',
+              )}
+            />
+          ))}
+        </View>
+      }
+      banner={
+        !isDraftStored && (
+          <Banner fullWidth message={t('cashier.draft.notStored')} />
+        )
+      }
+    />
+  );
+}
