@@ -18,6 +18,18 @@ export function defineStatement<Row extends pg.QueryResultRow = never>(
     (await client.query<Row>({name, text, values})).rows;
 }
 
+/**
+ * Waits for writes that were sent together, and throws the error of the first
+ * that failed. The later ones report only that the transaction is aborted.
+ */
+export async function waitForWrites(writes: Promise<void>[]): Promise<void> {
+  for (const result of await Promise.allSettled(writes)) {
+    if (result.status === 'rejected') {
+      throw result.reason;
+    }
+  }
+}
+
 function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }

@@ -5,7 +5,11 @@ import type {
   OrderRow,
 } from '../../database/bookTables';
 import type {Transaction} from '../../database/connection';
-import {defineInsert, defineUpdate} from '../../database/statements';
+import {
+  defineInsert,
+  defineUpdate,
+  waitForWrites,
+} from '../../database/statements';
 import {MUTABLE_ORDER_COLUMNS, ORDER_COLUMNS, ORDER_LISTS} from './columns';
 
 export interface RecordChange<Item> {
@@ -83,7 +87,7 @@ export async function saveOrders(
   for (const {previous, current} of changes) {
     (previous ? changedRows : newRows).push(toRow(current, storedAt));
   }
-  await Promise.all([
+  await waitForWrites([
     insertOrders(transaction, newRows),
     updateOrders(transaction, changedRows),
     ...LIST_APPENDS.map(appendItems => appendItems(transaction, changes)),

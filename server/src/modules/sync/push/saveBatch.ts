@@ -6,7 +6,11 @@ import {
   type Service,
 } from '@kilau/domain';
 import type {Transaction} from '../../../database/connection';
-import {defineInsert, defineStatement} from '../../../database/statements';
+import {
+  defineInsert,
+  defineStatement,
+  waitForWrites,
+} from '../../../database/statements';
 import {insertActivityEntries} from '../../activity/repository';
 import {
   insertDrawerEvents,
@@ -61,7 +65,7 @@ export async function saveBatch(
 ): Promise<void> {
   const storedAt = new Date().toISOString();
   const addStoredAt = <Item>(item: Item) => ({...item, storedAt});
-  await Promise.all([
+  await waitForWrites([
     insertCustomers(transaction, batch.customers.getCreated()),
     updateCustomers(transaction, batch.customers.getUpdated()),
     restoreServices(transaction, batch.services.getUpdated()),
