@@ -1,45 +1,38 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import {NewAppScreen} from '@react-native/new-app-screen';
-import {StatusBar, StyleSheet, useColorScheme, View} from 'react-native';
+import {useEffect, useState} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import type {Adapters} from './src/adapters/Adapters';
+import {AppProviders} from './src/context/AppProviders';
+import {RootNavigator} from './src/navigation/RootNavigator';
+import {createAppStore, type AppStore} from './src/store/createAppStore';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
+export default function App({adapters}: {adapters: Adapters}) {
+  const [store, setStore] = useState<AppStore>();
+
+  // Android can unmount the root and keep the JavaScript runtime, so the
+  // store's sagas must end with the component.
+  useEffect(() => {
+    const {defaultServerAddress} = adapters;
+    const createdStore = createAppStore(adapters, {defaultServerAddress});
+    setStore(createdStore);
+    return () => createdStore.stop();
+  }, [adapters]);
 
   return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          {store && (
+            <AppProviders adapters={adapters} store={store}>
+              <RootNavigator />
+            </AppProviders>
+          )}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
-
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
-  return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
-});
-
-export default App;

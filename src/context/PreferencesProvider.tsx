@@ -2,24 +2,19 @@ import {TIME_ZONES} from '@kilau/domain';
 import {useLayoutEffect, useMemo, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
 import {i18n} from '../i18n';
-import {selectCurrentBranch} from '../store/business/selectors';
 import {useAppSelector} from '../store/hooks';
 import {
   selectLanguage,
   selectThemePreference,
 } from '../store/preferences/selectors';
-import {selectSessionStatus} from '../store/session/selectors';
 import {selectToday} from '../store/time/selectors';
 import type {RootState} from '../store/types';
 import {createFormatter} from '../utils/formatter';
 import {FormatContext} from './FormatContext';
 import {ThemeProvider} from './ThemeContext';
 
-function selectDisplayTimeZone(state: RootState) {
-  return selectSessionStatus(state) === 'member'
-    ? selectCurrentBranch(state).timeZone
-    : TIME_ZONES[0];
-}
+const selectDisplayTimeZone = (state: RootState) =>
+  state.records.branch?.timeZone ?? TIME_ZONES[0];
 
 /** Applies the stored theme and language, and the branch's time zone. */
 export function PreferencesProvider({children}: {children: ReactNode}) {

@@ -2,6 +2,7 @@ import {all, call} from 'redux-saga/effects';
 
 import type {Services} from '../services/createServices';
 import {deviceSaga} from './device/saga';
+import {lastReportSaga} from './reports/lastReport';
 import {sessionSaga} from './session/saga';
 import {syncSaga} from './sync/saga';
 import {timeSaga} from './time/saga';
@@ -9,6 +10,7 @@ import {timeSaga} from './time/saga';
 export function* rootSaga(services: Services) {
   yield all([
     call(deviceSaga, services),
+    call(lastReportSaga, services),
     call(sessionSaga, services),
     call(syncSaga, services),
     call(timeSaga, services),

@@ -1,22 +1,18 @@
-import {Component, createContext, useContext, type ReactNode} from 'react';
+import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
+import {useServices} from '../../store/hooks';
 import {Banner} from './Banner';
 import {ErrorState} from './ErrorState';
 
-/** Receives every render error that a boundary catches. */
-export const RenderErrorHandlerContext = createContext<
-  ((error: Error) => void) | undefined
->(undefined);
-
-interface BoundaryProps {
+interface CatcherProps {
   Fallback: (props: {onRetry: () => void}) => ReactNode;
-  onError?: (error: Error) => void;
+  onError: (error: Error) => void;
   children: ReactNode;
 }
 
-class Boundary extends Component<BoundaryProps, {hasError: boolean}> {
+class ErrorCatcher extends Component<CatcherProps, {hasError: boolean}> {
   override state = {hasError: false};
 
   static getDerivedStateFromError() {
@@ -24,7 +20,7 @@ class Boundary extends Component<BoundaryProps, {hasError: boolean}> {
   }
 
   override componentDidCatch(error: Error) {
-    this.props.onError?.(error);
+    this.props.onError(error);
   }
 
   override render() {
@@ -62,21 +58,19 @@ function InlineFallback({onRetry}: {onRetry: () => void}) {
   );
 }
 
-export function ErrorBoundary({children}: {children: ReactNode}) {
-  const onError = useContext(RenderErrorHandlerContext);
-  return (
-    <Boundary Fallback={FullScreenFallback} onError={onError}>
-      {children}
-    </Boundary>
-  );
+interface ErrorBoundaryProps {
+  /** Shows a banner, so that the rest of the screen stays usable. */
+  inline?: boolean;
+  children: ReactNode;
 }
 
-/** Replaces only its children on an error, so the rest of the screen stays usable. */
-export function InlineErrorBoundary({children}: {children: ReactNode}) {
-  const onError = useContext(RenderErrorHandlerContext);
+export function ErrorBoundary({inline = false, children}: ErrorBoundaryProps) {
+  const {logger} = useServices();
   return (
-    <Boundary Fallback={InlineFallback} onError={onError}>
+    <ErrorCatcher
+      Fallback={inline ? InlineFallback : FullScreenFallback}
+      onError={error => logger.error('render_failed', {error: String(error)})}>
       {children}
-    </Boundary>
+    </ErrorCatcher>
   );
 }

@@ -15,6 +15,7 @@ export function PasswordField<Values extends FieldValues>(
       autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
+      validate={password => (password ? null : {code: 'required'})}
       {...props}
       secureTextEntry={!isRevealed}
       trailing={

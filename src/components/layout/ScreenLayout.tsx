@@ -8,7 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useTheme} from '../../context/ThemeContext';
-import {InlineErrorBoundary} from '../feedback/ErrorBoundary';
+import {ErrorBoundary} from '../feedback/ErrorBoundary';
 import {useRefreshControl} from '../lists/useRefreshControl';
 
 /** Leaves room under a focused field for its error message. */
@@ -47,7 +47,7 @@ export function ScreenLayout({
   const bodyInset = footer ? 0 : bottomInset;
   const footerHeight = footer ? measuredFooterHeight : 0;
   const column = `w-full self-center ${wide ? 'max-w-wide' : 'max-w-readable'}`;
-  const body = <InlineErrorBoundary>{children}</InlineErrorBoundary>;
+  const body = <ErrorBoundary inline>{children}</ErrorBoundary>;
 
   return (
     <View

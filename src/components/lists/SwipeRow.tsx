@@ -13,7 +13,7 @@ const CARD_GAP = 8;
 declare module 'react-native-swipe-list-view' {
   // The library's declaration omits `children`.
   interface IPropsSwipeRow<T> {
-    item?: T;
+    item: T;
     children: ReactNode;
   }
 }

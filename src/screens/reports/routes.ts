@@ -1,3 +1,8 @@
 import type {StackRoute} from '../../navigation/types';
+import {MethodPaymentsScreen} from './MethodPaymentsScreen';
+import {ReportsScreen} from './ReportsScreen';
 
-export const reportsRoutes: StackRoute[] = [];
+export const reportsRoutes: StackRoute[] = [
+  {name: 'Reports', component: ReportsScreen, ownerOnly: true},
+  {name: 'MethodPayments', component: MethodPaymentsScreen, ownerOnly: true},
+];

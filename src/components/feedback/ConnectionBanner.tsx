@@ -1,0 +1,13 @@
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../store/hooks';
+import {selectIsOnline} from '../../store/sync/selectors';
+import {Banner} from './Banner';
+
+/** For a screen whose changes go straight to the server, not to the outbox. */
+export function ConnectionBanner() {
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  return isOnline ? null : (
+    <Banner fullWidth icon="wifi-off" message={t('common.needsConnection')} />
+  );
+}

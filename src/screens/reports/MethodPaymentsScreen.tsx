@@ -1,0 +1,141 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  AmountText,
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  List,
+  ListGroupItem,
+  ListRow,
+  METHOD_ICONS,
+  Screen,
+  SkeletonList,
+  Text,
+  Banner,
+} from '../../components';
+import {useFormat, useTheme} from '../../context';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
+import type {ScreenProps} from '../../navigation/types';
+import {useApiQuery} from '../../store/api/useApiQuery';
+import {usePagedApiQuery} from '../../store/api/usePagedApiQuery';
+import {selectBranches, selectMembers} from '../../store/business/selectors';
+import {useAppSelector} from '../../store/hooks';
+
+export function MethodPaymentsScreen({
+  navigation,
+  route,
+}: ScreenProps<'MethodPayments'>) {
+  const {method, from, to, branchId} = route.params;
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const format = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const branches = useAppSelector(selectBranches);
+  const members = useAppSelector(selectMembers);
+  const query = {from, to, branch: branchId};
+  const report = useApiQuery('/reports', {query});
+  const {pages, errorCode, isFetching, hasMore, loadMore, refetch} =
+    usePagedApiQuery('/reports/payments', {query: {...query, method}});
+
+  const payments = useMemo(
+    () => pages?.flatMap(page => page.payments) ?? [],
+    [pages],
+  );
+  const total = report.data?.byMethod.find(
+    entry => entry.method === method,
+  )?.amount;
+  const branchName =
+    branches.find(branch => branch.id === branchId)?.name ??
+    t('common.allBranches');
+
+  function renderStatus() {
+    if (errorCode) {
+      const message = getErrorMessage(errorCode);
+      return pages ? (
+        <Banner
+          tone="danger"
+          message={message}
+          action={{label: t('common.retry'), onPress: refetch}}
+        />
+      ) : (
+        <ErrorState message={message} onRetry={refetch} />
+      );
+    }
+    if (!pages) {
+      return <SkeletonList />;
+    }
+    if (hasMore) {
+      return (
+        <Button
+          variant="link"
+          title={t('reports.payments.loadMore')}
+          loading={isFetching}
+          onPress={loadMore}
+        />
+      );
+    }
+    return (
+      payments.length === 0 && (
+        <EmptyState
+          icon={METHOD_ICONS[method]}
+          title={t('reports.payments.empty')}
+        />
+      )
+    );
+  }
+
+  return (
+    <Screen
+      title={t(`common.method.${method}`)}
+      subtitle={`${format.dateRange(from, to)} · ${branchName}`}
+      scrollable={false}>
+      <List
+        data={payments}
+        keyExtractor={payment => payment.id}
+        onRefresh={() => Promise.all([refetch(), report.refetch()])}
+        onEndReached={errorCode ? undefined : loadMore}
+        ListHeaderComponent={
+          total === undefined ? null : (
+            <Card style={tw`mb-3 gap-0`}>
+              <Text variant="caption" color="secondaryText">
+                {t('reports.payments.total')}
+              </Text>
+              <AmountText>{format.rupiah(total)}</AmountText>
+            </Card>
+          )
+        }
+        ListFooterComponent={
+          <View style={payments.length > 0 && tw`pt-3`}>{renderStatus()}</View>
+        }
+        renderItem={({item: payment, index}) => (
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === payments.length - 1}>
+            <ListRow
+              title={payment.customerName}
+              subtitle={[
+                format.dateTime(payment.paidAt),
+                members.find(member => member.id === payment.receivedBy)
+                  ?.displayName,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
+              trailing={
+                <Text weight="bold">{format.rupiah(payment.amount)}</Text>
+              }
+              onPress={() =>
+                navigation.navigate('OrderDetail', {orderId: payment.orderId})
+              }>
+              <Text variant="small" color="secondaryText">
+                {payment.orderNumber}
+              </Text>
+            </ListRow>
+          </ListGroupItem>
+        )}
+      />
+    </Screen>
+  );
+}
