@@ -1,5 +1,5 @@
 // Checks what can be checked of a release without the Android SDK or Xcode.
-import {execFileSync} from 'node:child_process';
+import {spawnSync} from 'node:child_process';
 import {mkdirSync, readFileSync, rmSync, statSync} from 'node:fs';
 import path from 'node:path';
 
@@ -15,11 +15,19 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
+/** Shows the command's standard output only when it fails. */
 function runCommand(executable: string, args: string[]) {
-  execFileSync(executable, args, {
+  const {status, stdout, error} = spawnSync(executable, args, {
     cwd: ROOT_DIRECTORY,
+    encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    console.error(
+      `${error ?? stdout}\nCommand failed: ${executable} ${args.join(' ')}`,
+    );
+    process.exit(1);
+  }
 }
 
 function runReactNative(command: string, options: Record<string, string>) {

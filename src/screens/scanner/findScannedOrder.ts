@@ -4,6 +4,7 @@ import {
   selectCurrentBranch,
 } from '../../store/business/selectors';
 import {selectOrderByTrackingToken} from '../../store/orders/selectors';
+import {fetchOrders} from '../../store/orders/thunks';
 import {selectIsOnline} from '../../store/sync/selectors';
 import type {AppThunk} from '../../store/types';
 
@@ -14,7 +15,7 @@ export type ScanResult =
 
 /** Looks on the phone first, so a scan works offline and never waits for the network needlessly. */
 export function findScannedOrder(code: string): AppThunk<Promise<ScanResult>> {
-  return async (_dispatch, getState, {api}) => {
+  return async (dispatch, getState) => {
     const trackingToken = parseTrackingToken(code);
     if (!trackingToken) {
       return {type: 'notKilau'};
@@ -27,9 +28,9 @@ export function findScannedOrder(code: string): AppThunk<Promise<ScanResult>> {
       return {type: 'notOnPhone'};
     }
 
-    const response = await api
-      .get('/orders', {query: {trackingToken}})
-      .catch(() => null);
+    const response = await dispatch(fetchOrders({trackingToken})).catch(
+      () => null,
+    );
     const order = response?.orders[0];
     if (!order) {
       return {type: response ? 'notFound' : 'notOnPhone'};
