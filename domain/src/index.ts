@@ -7,6 +7,7 @@ export * from './drawer/cashEntries';
 export * from './drawer/shifts';
 export * from './limits';
 export * from './messages/defaultTemplates';
+export * from './messages/findUnknownPlaceholders';
 export * from './messages/links';
 export * from './messages/template';
 export * from './money/arithmetic';
