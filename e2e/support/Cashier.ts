@@ -24,7 +24,7 @@ export class Cashier {
   }
 
   async start(customerName = 'Sari Wulandari') {
-    await this.tap(this.t('navigation.newOrder'));
+    await this.tap(this.t('navigation.tabs.newOrder'));
     await expect(
       this.page
         .getByRole('searchbox', {name: this.t('customers.search')})

@@ -31,12 +31,13 @@ export function CustomerStep() {
   const {selectCustomer, setSheet} = useCashier();
   const [typedText, setTypedText] = useState('');
   const searchText = typedText.trim();
-  const matches = useAppSelector(state =>
+  const recentCustomers = useAppSelector(selectRecentCustomers);
+  const matches = useAppSelector(state => selectCustomers(state, searchText));
+  const firstMatches = matches.slice(0, MAX_MATCH_COUNT);
+  const customers =
     searchText === ''
-      ? selectRecentCustomers(state)
-      : selectCustomers(state, searchText),
-  );
-  const customers = matches.slice(0, MAX_MATCH_COUNT);
+      ? [...new Set([...recentCustomers, ...firstMatches])]
+      : firstMatches;
   const handleAdd = () => setSheet({kind: 'addCustomer', searchText});
 
   const addRow = (
@@ -72,7 +73,7 @@ export function CustomerStep() {
             variant="label"
             color="secondaryText"
             style={tw`px-0.5 pt-1`}>
-            {t('cashier.customer.recent')}
+            {t('cashier.customer.listTitle')}
           </Text>
         </>
       )}

@@ -46,6 +46,7 @@ export function PaymentStep() {
     <StepLayout
       footer={
         <>
+          <TenderOutcome tender={tender} />
           {saveError && <Banner tone="danger" message={saveError} />}
           <Button
             icon="check"
@@ -65,7 +66,6 @@ export function PaymentStep() {
       <Card>
         <TenderInput tender={tender} />
       </Card>
-      <TenderOutcome tender={tender} />
     </StepLayout>
   );
 }

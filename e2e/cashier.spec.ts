@@ -1,0 +1,341 @@
+import {Cashier} from './support/Cashier';
+import {expect, test as baseTest} from './support/test';
+
+/** A shop with one customer and "Wash per kg" at Rp7,000. */
+const test = baseTest.extend<{cashier: Cashier}>({
+  cashier: async ({shop, page, t}, provide) => {
+    await shop.addService();
+    await shop.addCustomer();
+    await provide(new Cashier(page, t));
+  },
+});
+
+test.describe('totals', () => {
+  test('acceptance 2: 2.5 kg at Rp7,000 with rounding off totals Rp17,500', async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.enterOrder({weight: '2.5'});
+    await cashier.payLater();
+
+    await expect.poll(() => shop.listOrders()).toMatchObject([{total: 17_500}]);
+  });
+
+  test('acceptance 3: rounding up to 1,000 totals Rp18,000 and the receipt shows +Rp500', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await shop.updateSettings({roundingMode: 'up', roundingMultiple: 1_000});
+    await phone.open(shop.owner);
+    await cashier.enterOrder({weight: '2.5'});
+    await cashier.payLater();
+    await page
+      .getByRole('button', {name: /receipt/i})
+      .last()
+      .click();
+
+    await expect(page.getByRole('heading', {name: 'Receipt'})).toBeVisible();
+    await expect(
+      page.getByText('+Rp500').filter({visible: true}),
+    ).toBeVisible();
+    await expect(
+      page.getByText('Rp18,000').filter({visible: true}).first(),
+    ).toBeVisible();
+  });
+
+  test('acceptance 4: rounding down gives the same revenue on the dashboard and in the report', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await shop.addService({name: 'Dry clean', price: 8_900});
+    await shop.updateSettings({roundingMode: 'down', roundingMultiple: 500});
+    await phone.open(shop.owner);
+    await cashier.enterOrder({serviceName: 'Dry clean', weight: '2'});
+    await cashier.openPayment();
+    await cashier.save();
+    await expect
+      .poll(() => shop.listOrders())
+      .toMatchObject([{subtotal: 17_800, total: 17_500}]);
+    await cashier.tap('Back');
+
+    await expect(
+      page.getByRole('button', {name: /Revenue today/}),
+    ).toContainText('Rp17,500');
+    await phone.openFromMore('Reports');
+    await expect(
+      page
+        .getByText(/^Revenue received/)
+        .first()
+        .locator('../..'),
+    ).toContainText('Rp17,500');
+  });
+
+  test('acceptance 11: a discount of 120 percent is rejected with "0–100 only"', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.enterOrder();
+    await page.getByRole('radio', {name: '%'}).click();
+    await page.getByRole('textbox', {name: 'Discount'}).fill('120');
+    await cashier.tap('Pay later');
+
+    await expect(page.getByRole('alert')).toContainText('0–100 only');
+    await expect(page.getByRole('textbox', {name: 'Discount'})).toHaveValue(
+      '120',
+    );
+  });
+
+  test('a weight below the minimum is billed at the minimum', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await shop.addService({name: 'Wash & fold', minimumQuantity: 3});
+    await phone.open(shop.owner);
+    await cashier.enterOrder({serviceName: 'Wash & fold', weight: '2.1'});
+
+    await expect(page.getByText('Weighed 2.1 kg, billed 3 kg')).toBeVisible();
+    await expect(cashier.getButton('Pay Rp21,000')).toBeVisible();
+  });
+
+  test('a carpet is priced by its length and width', async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await shop.addService({name: 'Carpet', unit: 'm2', price: 15_000});
+    await phone.open(shop.owner);
+    await cashier.start();
+    await cashier.tap('Carpet');
+    await cashier.pressKeys('1.6');
+    await cashier.tap('Next');
+    await cashier.pressKeys('2.3');
+    await cashier.reviewFromSheet();
+    await cashier.payLater();
+
+    await expect.poll(() => shop.listOrders()).toMatchObject([{total: 55_200}]);
+  });
+
+  test('a changed unit price is saved beside the list price', async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.start();
+    await cashier.tap('Wash per kg');
+    await cashier.pressKeys('2');
+    await cashier.tap('Price');
+    await cashier.pressKeys('6500');
+    await cashier.reviewFromSheet();
+    await cashier.payLater();
+
+    await expect
+      .poll(() => shop.listOrders())
+      .toMatchObject([
+        {lines: [{unitPrice: 6_500, listPrice: 7_000, lineTotal: 13_000}]},
+      ]);
+  });
+
+  test('an express service gives the order a due time', async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await shop.addService({name: 'Express', turnaroundHours: 4});
+    await phone.open(shop.owner);
+    await cashier.enterOrder({serviceName: 'Express'});
+    await cashier.payLater();
+
+    await expect
+      .poll(() => shop.listOrders())
+      .toMatchObject([{dueAt: expect.any(String)}]);
+  });
+});
+
+test.describe('payment', () => {
+  test('an order paid in exact cash takes 6 taps', async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.enterOrder();
+    await cashier.openPayment();
+    await cashier.save();
+
+    expect(cashier.tapCount).toBe(6);
+  });
+
+  test('an order paid later takes 5 taps', async ({shop, phone, cashier}) => {
+    await phone.open(shop.owner);
+    await cashier.enterOrder();
+    await cashier.payLater();
+
+    expect(cashier.tapCount).toBe(5);
+  });
+
+  test('tendered cash gives change and records only the total', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.enterOrder();
+    await cashier.openPayment();
+    await cashier.tap('Rp50,000');
+    await expect(page.getByText('Rp32,500')).toBeVisible();
+    await cashier.save();
+
+    await expect
+      .poll(() => shop.listOrders())
+      .toMatchObject([{payments: [{amount: 17_500, excessAmount: 0}]}]);
+  });
+
+  test('a double tap on Save creates one order', async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.enterOrder();
+    await cashier.openPayment();
+    await cashier.getButton('Save order').evaluate((button: HTMLElement) => {
+      button.click();
+      button.click();
+    });
+    await cashier.waitUntilSaved();
+
+    await expect
+      .poll(() => shop.listOrders())
+      .toMatchObject([{paidAmount: 17_500}]);
+  });
+});
+
+test.describe('customers and services', () => {
+  test('a new customer is added without leaving the order', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await phone.open(shop.owner);
+    await cashier.tap('New order');
+    await page.getByRole('searchbox').fill('Budi Hartono');
+    await cashier.tap('Add customer “Budi Hartono”');
+    await cashier.tap('Save and continue');
+
+    await expect(
+      page.getByRole('heading', {name: 'Budi Hartono'}),
+    ).toBeVisible();
+  });
+
+  test("Repeat copies the last order's services and asks for the weight", async ({
+    shop,
+    phone,
+    cashier,
+  }) => {
+    await shop.addOrder({
+      customer: await shop.addCustomer({name: 'Dewi', phone: null}),
+    });
+    await phone.open(shop.owner);
+    await cashier.start('Dewi');
+    await cashier.tap('Last order');
+    await cashier.pressKeys('3');
+    await cashier.reviewFromSheet();
+
+    await expect(cashier.getButton('Pay Rp30,000')).toBeVisible();
+  });
+
+  test('each tap on a per-item service adds one', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await shop.addService({name: 'Bed cover', unit: 'item', price: 25_000});
+    await phone.open(shop.owner);
+    await cashier.start();
+    await cashier.tap('Bed cover');
+    await cashier.tap('Bed cover');
+
+    await expect(page.getByText('Rp50,000')).toBeVisible();
+  });
+});
+
+test.describe('drafts', () => {
+  test.beforeEach(async ({shop, phone, cashier}) => {
+    await shop.addCustomer({name: 'Dewi', phone: null});
+    await phone.open(shop.owner);
+    await cashier.enterOrder();
+  });
+
+  test('a draft survives a restart', async ({phone, page, cashier}) => {
+    await page.getByRole('textbox', {name: 'Note'}).fill('No starch');
+    await phone.restart();
+    await cashier.tap('New order');
+
+    await expect(page.getByRole('textbox', {name: 'Note'})).toHaveValue(
+      'No starch',
+    );
+  });
+
+  test("a draft left with Back is not added to another customer's order unasked", async ({
+    page,
+    cashier,
+  }) => {
+    for (let step = 0; step < 3; step++) {
+      await cashier.tap('Back');
+    }
+    await cashier.start('Dewi');
+    await cashier.tap('Discard it and start again');
+
+    await expect(page.getByText('0 services')).toBeVisible();
+  });
+
+  test('discarding a draft asks first', async ({page, cashier}) => {
+    await cashier.tap('Discard this order');
+    await cashier.tap('Keep editing');
+
+    await expect(
+      page.getByRole('button', {name: 'Pay Rp17,500'}),
+    ).toBeVisible();
+  });
+
+  test('a saved order leaves no draft', async ({page, cashier}) => {
+    await cashier.payLater();
+    await cashier.tap('Back');
+    await cashier.start();
+
+    await expect(page.getByText('0 services')).toBeVisible();
+  });
+
+  test('a failed write is reported and the draft can be saved afterwards', async ({
+    shop,
+    page,
+    cashier,
+  }) => {
+    await page.evaluate(
+      () => (window.kilau.adapters.recordStorage.shouldFailWrites = true),
+    );
+    await cashier.tap('Pay later');
+    await expect(page.getByRole('alert').last()).toContainText(/storage/i);
+    await page.evaluate(
+      () => (window.kilau.adapters.recordStorage.shouldFailWrites = false),
+    );
+    await cashier.payLater();
+
+    await expect.poll(() => shop.listOrders()).toMatchObject([{total: 17_500}]);
+  });
+});
