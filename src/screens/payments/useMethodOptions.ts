@@ -1,0 +1,11 @@
+import {PAYMENT_METHODS, type PaymentMethod} from '@kilau/domain';
+import {useTranslation} from 'react-i18next';
+import type {Option} from '../../components';
+
+export function useMethodOptions(): Option<PaymentMethod>[] {
+  const {t} = useTranslation();
+  return PAYMENT_METHODS.map(method => ({
+    value: method,
+    label: t(`common.method.${method}`),
+  }));
+}
