@@ -8,6 +8,7 @@ import {
 import type {Adapters} from './src/adapters/Adapters';
 import {AppProviders} from './src/context/AppProviders';
 import {RootNavigator} from './src/navigation/RootNavigator';
+import {alertsSaga} from './src/store/alerts/saga';
 import {createAppStore, type AppStore} from './src/store/createAppStore';
 
 export default function App({adapters}: {adapters: Adapters}) {
@@ -18,6 +19,7 @@ export default function App({adapters}: {adapters: Adapters}) {
   useEffect(() => {
     const {defaultServerAddress} = adapters;
     const createdStore = createAppStore(adapters, {defaultServerAddress});
+    createdStore.startSaga(alertsSaga, adapters.notifications);
     setStore(createdStore);
     return () => createdStore.stop();
   }, [adapters]);

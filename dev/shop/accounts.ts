@@ -17,6 +17,7 @@ interface Identity {
         businessId: string;
       })
     | null;
+  isDeactivated: boolean;
 }
 
 export interface AccountFields {
@@ -59,12 +60,12 @@ export async function signUp(
         url: '/auth/signin',
         body: credentials,
       });
-      const {user, member} = await requestBody<Identity>(handleRequest, {
+      const identity = await requestBody<Identity>(handleRequest, {
         method: 'GET',
         url: '/me',
         accessToken: sessionTokens.accessToken,
       });
-      return {tokens: sessionTokens, user, member};
+      return {...identity, tokens: sessionTokens};
     },
   };
 }

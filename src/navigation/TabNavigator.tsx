@@ -2,6 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import {useAlertNavigation} from '../screens/alerts/useAlertNavigation';
+import {usePinOffer} from '../screens/cashiers/usePinOffer';
 import {CustomerListScreen} from '../screens/customers/CustomerListScreen';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
@@ -14,6 +16,8 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function TabNavigator() {
+  useAlertNavigation();
+  usePinOffer();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tab.Screen name="Home" component={DashboardScreen} />

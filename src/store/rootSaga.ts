@@ -1,6 +1,7 @@
 import {all, call} from 'redux-saga/effects';
 
 import type {Services} from '../services/createServices';
+import {cashiersSaga} from './cashiers/saga';
 import {deviceSaga} from './device/saga';
 import {lastReportSaga} from './reports/lastReport';
 import {sessionSaga} from './session/saga';
@@ -9,6 +10,7 @@ import {timeSaga} from './time/saga';
 
 export function* rootSaga(services: Services) {
   yield all([
+    call(cashiersSaga, services),
     call(deviceSaga, services),
     call(lastReportSaga, services),
     call(sessionSaga, services),

@@ -7,8 +7,7 @@ import {
   selectFailedCount,
   selectPendingCount,
 } from '../../store/outbox/selectors';
-import {selectIsOnline, selectSyncErrorCode} from '../../store/sync/selectors';
-import type {RootState} from '../../store/types';
+import {selectSyncStatus} from '../../store/sync/status';
 import {Touchable} from '../controls/Touchable';
 import {Icon} from '../display/Icon';
 import {Text} from '../display/Text';
@@ -22,19 +21,6 @@ const APPEARANCE = {
   pending: {name: 'cloud-upload-outline', color: 'primaryText'},
   synced: {name: 'cloud-check-outline', color: 'successText'},
 } as const;
-
-function selectSyncStatus(state: RootState): keyof typeof APPEARANCE {
-  if (selectFailedCount(state) > 0) {
-    return 'failed';
-  }
-  if (!selectIsOnline(state)) {
-    return 'offline';
-  }
-  if (selectSyncErrorCode(state)) {
-    return 'unreachable';
-  }
-  return selectPendingCount(state) > 0 ? 'pending' : 'synced';
-}
 
 export function SyncStatusButton() {
   const {t} = useTranslation();

@@ -14,6 +14,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectServerAddress} from '../../store/preferences/selectors';
 import {selectSignOutReason} from '../../store/session/selectors';
 import {signIn} from '../../store/session/thunks';
+import {PinSignInButton} from '../cashiers/PinSignInButton';
 import {EmailField} from './EmailField';
 import {SignInLinks} from './SignInLinks';
 import {WelcomeHeading, WelcomeLayout} from './WelcomeLayout';
@@ -91,6 +92,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         loading={formState.isSubmitting}
         onPress={handleSignIn}
       />
+      <PinSignInButton />
       <Button
         variant="secondary"
         title={t('auth.signIn.createAccount')}

@@ -1,5 +1,6 @@
 import type {StackRoute} from '../../navigation/types';
 import {accountRoutes} from '../account/routes';
+import {switchCashierRoute} from '../cashiers/routes';
 import {CreateBusinessScreen} from './CreateBusinessScreen';
 import {DeactivatedScreen} from './DeactivatedScreen';
 import {FirstSyncScreen} from './FirstSyncScreen';
@@ -17,6 +18,7 @@ export const signedOutRoutes: StackRoute[] = [
   {name: 'ServerAddress', component: ServerAddressScreen},
   {name: 'ForgotPassword', component: ForgotPasswordScreen},
   {name: 'ResetPassword', component: ResetPasswordScreen},
+  switchCashierRoute,
 ];
 
 export const onboardingRoutes: StackRoute[] = [

@@ -1,3 +1,13 @@
 import type {StackRoute} from '../../navigation/types';
+import {SetPinScreen} from './SetPinScreen';
+import {SwitchCashierScreen} from './SwitchCashierScreen';
 
-export const cashiersRoutes: StackRoute[] = [];
+export const switchCashierRoute: StackRoute = {
+  name: 'SwitchCashier',
+  component: SwitchCashierScreen,
+};
+
+export const cashiersRoutes: StackRoute[] = [
+  switchCashierRoute,
+  {name: 'SetPin', component: SetPinScreen},
+];

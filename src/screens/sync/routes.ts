@@ -1,3 +1,4 @@
 import type {StackRoute} from '../../navigation/types';
+import {SyncScreen} from './SyncScreen';
 
-export const syncRoutes: StackRoute[] = [];
+export const syncRoutes: StackRoute[] = [{name: 'Sync', component: SyncScreen}];

@@ -1,0 +1,74 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Keypad, Text, type KeypadKey} from '../../components';
+import {useTheme} from '../../context';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
+import {PIN_LENGTH} from '../../store/cashiers/pin';
+
+interface PinPadProps {
+  /** Resolves to the error to show under the dots, if any. The pad then clears. */
+  onComplete: (pin: string) => Promise<string | undefined>;
+}
+
+export function PinPad({onComplete}: PinPadProps) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const getErrorMessage = useErrorMessage();
+  // A ref, because two fast presses can arrive before the next render.
+  const digits = useRef('');
+  const [digitCount, setDigitCount] = useState(0);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  function setDigits(value: string) {
+    digits.current = value;
+    setDigitCount(value.length);
+  }
+
+  async function handleKeyPress(key: KeypadKey) {
+    if (digits.current.length === PIN_LENGTH) {
+      return;
+    }
+    setErrorMessage(undefined);
+    setDigits(
+      key === 'backspace' ? digits.current.slice(0, -1) : digits.current + key,
+    );
+    if (digits.current.length === PIN_LENGTH) {
+      setErrorMessage(await onComplete(digits.current).catch(getErrorMessage));
+      setDigits('');
+    }
+  }
+
+  return (
+    <View style={tw`gap-2`}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('cashiers.digitsEntered', {
+          entered: digitCount,
+          total: PIN_LENGTH,
+        })}
+        style={tw`flex-row justify-center gap-4 py-2`}>
+        {Array.from({length: PIN_LENGTH}, (_, index) => (
+          <View
+            key={index}
+            style={tw.style(
+              'h-4 w-4 rounded-full border-2',
+              errorMessage ? 'border-dangerText' : 'border-primaryText',
+              index < digitCount && 'bg-primaryText',
+            )}
+          />
+        ))}
+      </View>
+      <Text
+        aria-live="assertive"
+        variant="label"
+        color="dangerText"
+        align="center"
+        style={tw`min-h-5`}>
+        {errorMessage}
+      </Text>
+      <Keypad extraKey={null} onKeyPress={handleKeyPress} />
+    </View>
+  );
+}

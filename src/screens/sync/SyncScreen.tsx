@@ -1,0 +1,80 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+} from '../../components';
+import {useFormat} from '../../context';
+import type {ScreenProps} from '../../navigation/types';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectWaitingCount} from '../../store/outbox/selectors';
+import {selectIsOwner} from '../../store/session/selectors';
+import {selectIsClockWrong, selectIsSyncing} from '../../store/sync/selectors';
+import {syncRequested} from '../../store/sync/slice';
+import {AlertSettingRow} from '../alerts/AlertSettingRow';
+import {BranchPhones} from './BranchPhones';
+import {FailedRecords} from './FailedRecords';
+import {PendingRecords} from './PendingRecords';
+import {SyncSummary} from './SyncSummary';
+import {UnreadableRecords} from './UnreadableRecords';
+
+export function SyncScreen({navigation}: ScreenProps<'Sync'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const dispatch = useAppDispatch();
+  const isOwner = useAppSelector(selectIsOwner);
+  const isSyncing = useAppSelector(selectIsSyncing);
+  const isClockWrong = useAppSelector(selectIsClockWrong);
+  const waitingCount = useAppSelector(selectWaitingCount);
+
+  const handleSync = () => dispatch(syncRequested());
+
+  return (
+    <Screen
+      title={t('sync.title')}
+      onRefresh={handleSync}
+      footer={
+        <Button
+          icon="sync"
+          title={t('sync.syncNow')}
+          loading={isSyncing}
+          onPress={handleSync}
+        />
+      }>
+      <SyncSummary />
+      {isClockWrong && (
+        <Banner
+          icon="clock-alert-outline"
+          message={t('navigation.banner.clockWrong')}
+        />
+      )}
+      {waitingCount > 0 && (
+        <Banner
+          icon="account-clock-outline"
+          message={t('sync.otherMember', {
+            count: waitingCount,
+            number: format.number(waitingCount),
+          })}
+        />
+      )}
+      <UnreadableRecords />
+      <FailedRecords />
+      <PendingRecords />
+      {isOwner && <BranchPhones />}
+      <Section title={t('sync.thisPhone')}>
+        <ListGroup>
+          <AlertSettingRow />
+          <ListRow
+            icon="text-box-search-outline"
+            title={t('diagnostics.title')}
+            subtitle={t('diagnostics.subtitle')}
+            onPress={() => navigation.navigate('Logs')}
+          />
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

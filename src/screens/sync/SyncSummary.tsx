@@ -1,0 +1,116 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card, IconTile, ProgressBar, Row, Text} from '../../components';
+import {useFormat, useTheme} from '../../context';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
+import {useAppSelector} from '../../store/hooks';
+import {
+  selectFailedCount,
+  selectPendingCount,
+} from '../../store/outbox/selectors';
+import {
+  selectIsOnline,
+  selectLastSyncedAt,
+  selectSyncErrorCode,
+  selectSyncProgress,
+} from '../../store/sync/selectors';
+import {selectSyncStatus} from '../../store/sync/status';
+import type {Tone} from '../../theme';
+
+const APPEARANCE = {
+  failed: {icon: 'cloud-alert-outline', tone: 'danger'},
+  offline: {icon: 'cloud-off-outline', tone: 'warning'},
+  unreachable: {icon: 'cloud-off-outline', tone: 'warning'},
+  pending: {icon: 'cloud-upload-outline', tone: 'primary'},
+  synced: {icon: 'cloud-check-outline', tone: 'success'},
+} as const;
+
+interface CounterProps {
+  label: string;
+  count: number;
+  /** Applies while `count` is above zero. */
+  tone: Tone;
+}
+
+function Counter({label, count, tone}: CounterProps) {
+  const {tw} = useTheme();
+  const format = useFormat();
+  const surface = count > 0 ? `${tone}Surface` : 'input';
+  const color = count > 0 ? (`${tone}Text` as const) : 'secondaryText';
+  return (
+    <View accessible style={tw`flex-1 rounded-input px-3 py-2.5 bg-${surface}`}>
+      <Text variant="caption" color={color}>
+        {label}
+      </Text>
+      <Text variant="heading" color={color}>
+        {format.number(count)}
+      </Text>
+    </View>
+  );
+}
+
+export function SyncSummary() {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const format = useFormat();
+  const getErrorMessage = useErrorMessage();
+  const status = useAppSelector(selectSyncStatus);
+  const isOnline = useAppSelector(selectIsOnline);
+  const errorCode = useAppSelector(selectSyncErrorCode);
+  const progress = useAppSelector(selectSyncProgress);
+  const lastSyncedAt = useAppSelector(selectLastSyncedAt);
+  const pendingCount = useAppSelector(selectPendingCount);
+  const failedCount = useAppSelector(selectFailedCount);
+
+  const hint = isOnline
+    ? errorCode && getErrorMessage(errorCode)
+    : t('sync.offlineHint');
+  const isSending = status === 'pending' && progress !== null;
+
+  return (
+    <Card>
+      <Row style={tw`gap-3`}>
+        <IconTile {...APPEARANCE[status]} size={48} round />
+        <View aria-live="polite" style={tw`flex-1`}>
+          <Text variant="title">
+            {t(`sync.status.${isSending ? 'sending' : status}`)}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {lastSyncedAt
+              ? t('navigation.lastSynced', {
+                  time: format.dateTime(lastSyncedAt),
+                })
+              : t('navigation.notSynced')}
+          </Text>
+        </View>
+      </Row>
+      {hint ? (
+        <Text variant="detail" color="secondaryText">
+          {hint}
+        </Text>
+      ) : null}
+      {progress && (
+        <View style={tw`gap-1.5`}>
+          <ProgressBar
+            label={t('sync.status.sending')}
+            value={progress.sentCount / progress.totalCount}
+          />
+          <Text variant="caption" color="secondaryText">
+            {t('sync.progress', {
+              sent: format.number(progress.sentCount),
+              total: format.number(progress.totalCount),
+            })}
+          </Text>
+        </View>
+      )}
+      <Row style={tw`items-stretch`}>
+        <Counter
+          label={t('sync.pending')}
+          count={pendingCount}
+          tone="primary"
+        />
+        <Counter label={t('sync.failed')} count={failedCount} tone="danger" />
+      </Row>
+    </Card>
+  );
+}
