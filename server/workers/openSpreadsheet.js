@@ -13,7 +13,6 @@ const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const TEXT_ENCODINGS = [
   'ascii',
   'utf-8',
-  'utf-8-sig',
   'utf-16',
   'utf-16-le',
   'utf-16-be',
@@ -38,7 +37,6 @@ async function openFile(request) {
     return openWorkbook(request);
   }
   const {encoding} = chardet.detect(content, {
-    compatNames: false,
     includeEncodings: TEXT_ENCODINGS,
     maxBytes: content.length,
   });

@@ -59,6 +59,7 @@ describe('a file as an owner saves it', () => {
       'No,Nama,HP,Alamat\n1,Sari,081234567890,Jl. Kemang 18\n2,,,',
     ],
     ['a repeated header', `${CLEAN_FILE}name,phone,address\n`],
+    ['a divider row', `${CLEAN_FILE}=====\n`],
     ['a total row', `${CLEAN_FILE}Total,,1\n`],
     ['a phone without its leading zero', CLEAN_FILE.replace('0812', '812')],
     [

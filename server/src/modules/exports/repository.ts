@@ -1,5 +1,5 @@
 import {addDays, type Customer, type Order} from '@kilau/domain';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {splitIntoBatches} from '../../database/batches';
 import type {Transaction} from '../../database/connection';
 import {findCustomers} from '../customers/repository';
@@ -21,26 +21,27 @@ export interface CustomerOrder {
 }
 
 const KEY_SOURCES = {
-  orders: sql`
-    SELECT id, id AS parent_id, branch_id, business_date, created_at AS sort_time, 0 AS list_index FROM orders`,
-  expenses: sql`
-    SELECT id, id AS parent_id, branch_id, business_date, created_at AS sort_time, 0 AS list_index FROM expenses`,
-  payments: sql`
-    SELECT id, order_id AS parent_id, branch_id, business_date, paid_at AS sort_time, list_index FROM payments`,
-  refunds: sql`
-    SELECT id, order_id AS parent_id, branch_id, business_date, refunded_at AS sort_time, list_index FROM refunds`,
+  orders: {parentColumn: 'id', sortOrder: sql`created_at, id`},
+  expenses: {parentColumn: 'id', sortOrder: sql`created_at, id`},
+  // A carried or replacement payment has its original's time, and follows it.
+  payments: {
+    parentColumn: 'order_id',
+    sortOrder: sql`paid_at, carried_from_payment_id NULLS FIRST, list_index, id`,
+  },
+  refunds: {parentColumn: 'order_id', sortOrder: sql`refunded_at, id`},
 };
+type KeyTableName = keyof typeof KEY_SOURCES;
 
 /** Yields the keys of the records in `range`, oldest first, in batches. */
 export async function* generateKeyBatches(
   read: Reader,
-  sourceName: keyof typeof KEY_SOURCES,
+  tableName: KeyTableName,
   range: ReportQuery,
 ): AsyncGenerator<RecordKey[]> {
   let from = range.from;
   while (from <= range.to) {
     const keys = await read(transaction =>
-      listKeysOfFirstDay(transaction, KEY_SOURCES[sourceName], {
+      listKeysOfFirstDay(transaction, tableName, {
         ...range,
         from,
       }),
@@ -56,17 +57,19 @@ export async function* generateKeyBatches(
 /** Lists the earliest date of the range that has any record. */
 async function listKeysOfFirstDay(
   {query}: Transaction,
-  source: RawBuilder<unknown>,
+  tableName: KeyTableName,
   {from, to, branch}: ReportQuery,
 ): Promise<RecordKey[]> {
+  const {parentColumn, sortOrder} = KEY_SOURCES[tableName];
+  const table = sql.table(tableName);
   const isInBranch = branch ? sql`branch_id = ${branch}` : sql`true`;
   const {rows} = await sql<RecordKey>`
-    SELECT id, parent_id, business_date FROM (${source}) AS source
+    SELECT id, ${sql.ref(parentColumn)} AS parent_id, business_date FROM ${table}
     WHERE ${isInBranch} AND business_date = (
-      SELECT min(business_date) FROM (${source}) AS source
+      SELECT min(business_date) FROM ${table}
       WHERE ${isInBranch} AND business_date BETWEEN ${from} AND ${to}
     )
-    ORDER BY sort_time, list_index, id`.execute(query);
+    ORDER BY ${sortOrder}`.execute(query);
   return rows;
 }
 

@@ -2,7 +2,7 @@ import {validateName} from '@kilau/domain';
 import {RowError} from './rowError';
 
 export function parseName(text: string): string {
-  const name = text.replace(/\s+/g, ' ');
+  const name = text.replace(/[^\S ]+/g, ' ');
   const error = validateName(name);
   if (error) {
     const code = error.code === 'required' ? 'name_missing' : 'name_too_long';

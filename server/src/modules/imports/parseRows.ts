@@ -23,6 +23,10 @@ const EXCERPT_LENGTH = 60;
 const MAX_IGNORED_COLUMN_COUNT = 20;
 /** What people, and spreadsheets, put in a cell that has no value. */
 const PLACEHOLDER_PATTERN = /^([-–—]+|#?n\/a|null)$/i;
+/** These keep a placeholder, so that an export imports unchanged. */
+const FREE_TEXT_FIELDS = ['name', 'address', 'note'];
+/** A row that is only a drawn line, such as `=====`. */
+const DIVIDER_PATTERN = /^[-=_*~`]{3,}$/;
 /** The label of a footer row. */
 const TOTAL_PATTERN = /^(grand total|total|jumlah):?$/i;
 
@@ -65,7 +69,9 @@ function getIgnoredColumns({header}: ImportTable): string[] {
 /** Excludes a repeated header, a footer, and a row that has only its number. */
 function isDataRow({header, rows}: ImportTable, row: CsvRow): boolean {
   const indexes = [...header.columnIndexes.values()];
-  const isBlank = indexes.every(index => !row.cells[index]);
+  const isBlank =
+    indexes.every(index => !row.cells[index]) ||
+    DIVIDER_PATTERN.test(row.cells.join(''));
   const isHeader = indexes.every(
     index => row.cells[index] === header.row.cells[index],
   );
@@ -91,5 +97,7 @@ function readField({header}: ImportTable, row: CsvRow, field: string): string {
   if (validateText(text, Infinity) || text.includes('\uFFFD')) {
     throw new RowError('invalid_characters', text);
   }
-  return PLACEHOLDER_PATTERN.test(text) ? '' : text.normalize('NFC');
+  const isPlaceholder =
+    !FREE_TEXT_FIELDS.includes(field) && PLACEHOLDER_PATTERN.test(text);
+  return isPlaceholder ? '' : text.normalize('NFC');
 }

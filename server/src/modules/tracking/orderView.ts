@@ -1,4 +1,5 @@
 import {
+  formatPhoneNumber,
   formatQuantity,
   formatRupiah,
   formatSignedRupiah,
@@ -6,11 +7,11 @@ import {
   getBusinessDate,
   getBusinessTime,
   getWhatsAppLink,
-  normalizePhoneNumber,
   PROGRESS_STATUSES,
   type Language,
   type OrderStatus,
 } from '@kilau/domain';
+import {formatLongDate, formatShortDate} from './formatDate';
 import type {TrackedLine, TrackedOrder} from './repository';
 import {TRACKING_TEXT} from './text';
 
@@ -19,22 +20,6 @@ const UNIT_SUFFIXES = {kg: ' kg', item: '', m2: ' m²'};
 const FIRST_NAME_PATTERN =
   /^((bu|ibu|pak|bapak|bpk|mas|mbak|mba|kak|bang|om|tante|mr|mrs|ms|dr|hj?)\.?\s+)?\S+/i;
 const INDONESIAN_MOBILE_PREFIX = '628';
-
-function createDateFormats(locale: string) {
-  const short = {day: 'numeric', month: 'short', timeZone: 'UTC'} as const;
-  return {
-    short: new Intl.DateTimeFormat(locale, short),
-    long: new Intl.DateTimeFormat(locale, {
-      ...short,
-      weekday: 'long',
-      year: 'numeric',
-    }),
-  };
-}
-const DATE_FORMATS = {
-  en: createDateFormats('en-GB'),
-  id: createDateFormats('id-ID'),
-};
 
 /** Everything that views/order.eta shows, as text. */
 export function createOrderView(order: TrackedOrder) {
@@ -77,14 +62,12 @@ function getMilestone(order: TrackedOrder) {
   const time = timestamp ? ` · ${getBusinessTime(timestamp, timeZone)}` : '';
   return {
     label: isInProgress ? milestones.due : milestones[status],
-    value: DATE_FORMATS[language].long.format(Date.parse(date)) + time,
+    value: formatLongDate(date, language) + time,
   };
 }
 
 function getSteps(order: TrackedOrder) {
   const text = TRACKING_TEXT[order.language];
-  const formatDate = (date: string) =>
-    DATE_FORMATS[order.language].short.format(Date.parse(date));
   const currentIndex = PROGRESS_STATUSES.findIndex(
     status => status === order.status,
   );
@@ -95,7 +78,10 @@ function getSteps(order: TrackedOrder) {
       isReached: index <= currentIndex,
       isCurrent: index === currentIndex,
       date: changedAt
-        ? formatDate(getBusinessDate(changedAt, order.timeZone))
+        ? formatShortDate(
+            getBusinessDate(changedAt, order.timeZone),
+            order.language,
+          )
         : '',
     };
   });
@@ -147,14 +133,14 @@ function getTotals(order: TrackedOrder) {
 }
 
 function getBranchContact(order: TrackedOrder) {
-  const digits = normalizePhoneNumber(order.branchPhone);
+  const digits = order.branchPhone;
   return {
     name: order.branchName,
     address: order.branchAddress,
-    phone: order.branchPhone,
+    phone: digits && formatPhoneNumber(digits),
     callUrl: digits && `tel:+${digits}`,
     whatsAppUrl:
-      digits?.startsWith(INDONESIAN_MOBILE_PREFIX) &&
+      digits.startsWith(INDONESIAN_MOBILE_PREFIX) &&
       getWhatsAppLink(digits, order.orderNumber),
   };
 }

@@ -55,8 +55,8 @@ export function createPaymentTable(
 }
 
 async function* generateEntryBatches(read: Reader, range: ReportQuery) {
-  for (const sourceName of ['payments', 'refunds'] as const) {
-    for await (const keys of generateKeyBatches(read, sourceName, range)) {
+  for (const tableName of ['payments', 'refunds'] as const) {
+    for await (const keys of generateKeyBatches(read, tableName, range)) {
       const orders = await read(transaction =>
         findCustomerOrders(transaction, keys),
       );
