@@ -8,6 +8,7 @@ import {
 import {loadConfig} from '../src/config';
 import {migrateDatabase} from '../src/migrations';
 import {buildAppForTest, queryAsTableOwner} from './support';
+import {buildIsolatedApp, terminateConnections} from './support/isolatedApp';
 
 function buildAppOn(database: TemporaryDatabase) {
   onTestFinished(() => database.drop());
@@ -47,7 +48,7 @@ describe('configuration', () => {
 
 describe('start-up', () => {
   it('fails when a table has no row-level security', async () => {
-    const app = await buildAppOn(await createTemporaryDatabase());
+    const app = await buildIsolatedApp();
     await queryAsTableOwner(
       {app},
       'ALTER TABLE orders DISABLE ROW LEVEL SECURITY',
@@ -81,15 +82,10 @@ describe('migration', () => {
 
 describe('health', () => {
   it('recovers after the database has closed its connections', async () => {
-    const app = await buildAppOn(await createTemporaryDatabase());
+    const app = await buildIsolatedApp();
     await app.inject('/health');
 
-    await queryAsTableOwner(
-      {app},
-      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-       WHERE datname = current_database() AND backend_type = 'client backend'
-         AND pid <> pg_backend_pid()`,
-    );
+    await terminateConnections(app);
 
     await expect
       .poll(async () => (await app.inject('/health')).statusCode)
