@@ -1,0 +1,114 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner, Card, EmptyState, IconTile, Text} from '../../../components';
+import {useFormat, useTheme} from '../../../context';
+import type {ImportKind} from '../../../navigation/types';
+import type {Tone} from '../../../theme';
+import type {ImportOutcome} from './useImport';
+
+interface CountTileProps {
+  label: string;
+  count: number;
+  tone: Tone;
+}
+
+function CountTile({label, count, tone}: CountTileProps) {
+  const {tw} = useTheme();
+  const formattedCount = useFormat().number(count);
+  const shownTone = count > 0 ? tone : 'neutral';
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${formattedCount}`}
+      role="group"
+      style={tw`flex-1 items-center rounded-input px-1 py-2.5 bg-${shownTone}Surface`}>
+      <Text variant="title" color={`${shownTone}Text`}>
+        {formattedCount}
+      </Text>
+      <Text variant="small" color={`${shownTone}Text`} align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function ImportSummary({
+  kind,
+  outcome,
+}: {
+  kind: ImportKind;
+  outcome: ImportOutcome;
+}) {
+  const {t} = useTranslation();
+  const {tw} = useTheme();
+  const format = useFormat();
+  const {createdCount, skippedCount, errors, sheetName, ignoredColumns} =
+    outcome.result;
+
+  if (outcome.isSaved) {
+    return (
+      <Card>
+        <EmptyState
+          icon="check-circle-outline"
+          tone="success"
+          title={t(`transfer.import.${kind}.saved`, {
+            count: createdCount,
+            total: format.number(createdCount),
+          })}
+          message={t(
+            errors.length > 0
+              ? 'transfer.import.fixAndRepeat'
+              : 'transfer.import.savedMessage',
+          )}
+        />
+      </Card>
+    );
+  }
+  return (
+    <View style={tw`gap-3`}>
+      <Card>
+        <View style={tw`flex-row items-center gap-3`}>
+          <IconTile icon="file-table-outline" tone="success" />
+          <View style={tw`flex-1`}>
+            <Text variant="subtitle" numberOfLines={2}>
+              {outcome.file.name}
+            </Text>
+            <Text variant="caption" color="secondaryText" numberOfLines={2}>
+              {sheetName === null
+                ? t('transfer.import.notSaved')
+                : t('transfer.import.sheetNotSaved', {sheetName})}
+            </Text>
+          </View>
+        </View>
+        <View style={tw`flex-row gap-2`}>
+          <CountTile
+            label={t('transfer.import.new')}
+            count={createdCount}
+            tone="success"
+          />
+          <CountTile
+            label={t('transfer.import.existing')}
+            count={skippedCount}
+            tone="neutral"
+          />
+          <CountTile
+            label={t('transfer.import.problems')}
+            count={errors.length}
+            tone="danger"
+          />
+        </View>
+      </Card>
+      {createdCount === 0 && (
+        <Banner tone="primary" message={t('transfer.import.nothingNew')} />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Banner
+          tone="neutral"
+          message={t('transfer.import.ignoredColumns', {
+            titles: ignoredColumns.join(', '),
+          })}
+        />
+      )}
+    </View>
+  );
+}
