@@ -4,6 +4,7 @@ import {once} from 'node:events';
 import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {createInterface} from 'node:readline';
+import {stripVTControlCharacters} from 'node:util';
 import {TEST_LOGINS, TEST_PASSWORD} from '../dev/testLogins';
 
 interface Service {
@@ -44,6 +45,9 @@ const PREVIEW: Service = {
   readyPattern: /Local:\s+(\S+)/,
 };
 
+/** Blank lines and banners, which would scroll the addresses out of view. */
+const HIDDEN_LINE = /^\s*$|[░▒▓]|Welcome to Metro|Fast - Scalable|use --host/;
+
 const children: ChildProcess[] = [];
 let isStopping = false;
 
@@ -55,7 +59,7 @@ function stopServices(exitCode: number) {
   }
 }
 
-/** Resolves to the service's address. Output before that line is its banner, and is not shown. */
+/** Resolves to the service's address. Its later output is shown with its name. */
 function startService({
   name,
   workingDirectory,
@@ -64,7 +68,6 @@ function startService({
 }: Service): Promise<string> {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: workingDirectory,
-    env: {...process.env, NO_COLOR: '1'},
     // Vite exits when its standard input ends.
     stdio: ['pipe', 'pipe', 'inherit'],
   });
@@ -73,8 +76,9 @@ function startService({
 
   return new Promise(resolve => {
     let address: string | undefined;
-    createInterface({input: child.stdout}).on('line', line => {
-      if (address && line.trim()) {
+    createInterface({input: child.stdout}).on('line', styledLine => {
+      const line = stripVTControlCharacters(styledLine);
+      if (address && !HIDDEN_LINE.test(line)) {
         console.log(`[${name}] ${line}`);
       }
       address ??= readyPattern.exec(line)?.[1];

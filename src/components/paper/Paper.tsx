@@ -2,7 +2,8 @@ import {View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import type {PaperDocument} from '../../services/printing/PaperDocument';
 import {Text} from '../display/Text';
-import {PaperMark, PaperQrCode, PaperRule} from './PaperParts';
+import {PaperMark, PaperRule} from './PaperParts';
+import {PaperQrCode} from './PaperQrCode';
 import {PaperSection} from './PaperSection';
 import {PaperSheet, type PaperSheetProps} from './PaperSheet';
 

@@ -1,6 +1,4 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import Svg, {Line} from 'react-native-svg';
 import {useTheme} from '../../context/ThemeContext';
 import {Text} from '../display/Text';
@@ -37,19 +35,4 @@ export function PaperMark({mark}: {mark: string | undefined}) {
       </Text>
     </View>
   ) : null;
-}
-
-export function PaperQrCode({content, size}: {content: string; size: number}) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  return (
-    <View accessible role="img" aria-label={t('receipt.paper.qrCode')}>
-      <QRCode
-        value={content}
-        size={size}
-        color={colors.text}
-        backgroundColor={colors.card}
-      />
-    </View>
-  );
 }
