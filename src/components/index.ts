@@ -78,3 +78,4 @@ export {ConnectionBanner} from './feedback/ConnectionBanner';
 export {ServerFormScreen} from './forms/ServerFormScreen';
 export {useServerForm} from './forms/useServerForm';
 export {ServerConfirmSheet} from './sheets/ServerConfirmSheet';
+export {useMutationForm} from './forms/useMutationForm';

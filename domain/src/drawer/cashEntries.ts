@@ -1,6 +1,8 @@
+import {sumBy} from '../money/arithmetic';
 import {findReversal, getTakenAmount} from '../orders/payments';
 import {compareText} from '../text/compare';
 import type {CashEntry, DrawerEvent, Expense} from '../types/cash';
+import {CASH_ENTRY_KINDS} from '../types/enums';
 import type {Order} from '../types/order';
 
 export interface DatedCashEntry extends CashEntry {
@@ -125,4 +127,16 @@ export function getCashEntries(records: {
     ...records.expenses.flatMap(getExpenseEntries),
     ...records.drawerEvents.flatMap(getDrawerEventEntries),
   ].sort((a, b) => compareText(a.occurredAt, b.occurredAt));
+}
+
+/** The sum of each kind that occurs in `entries`. */
+export function sumEntriesByKind(
+  entries: readonly CashEntry[],
+): Pick<CashEntry, 'kind' | 'amount'>[] {
+  return CASH_ENTRY_KINDS.flatMap(kind => {
+    const entriesOfKind = entries.filter(entry => entry.kind === kind);
+    return entriesOfKind.length === 0
+      ? []
+      : [{kind, amount: sumBy(entriesOfKind, entry => entry.amount)}];
+  });
 }

@@ -10,6 +10,7 @@ import {Card, Icon, Text, Touchable} from '../../../components';
 import {useFormat, useTheme} from '../../../context';
 import {selectCurrentBranch} from '../../../store/business/selectors';
 import {useAppSelector} from '../../../store/hooks';
+import {formatServiceSummary} from '../../../utils/serviceText';
 import {useCashier} from '../CashierContext';
 
 interface ServiceTileProps {
@@ -32,17 +33,6 @@ export function ServiceTile({service, lines}: ServiceTileProps) {
     service.unit === 'item'
       ? `× ${quantity}`
       : format.quantity(quantity, service.unit);
-  const unitSuffix =
-    service.unit === 'item' ? '' : `/${t(`common.unit.${service.unit}`)}`;
-
-  function formatTurnaround() {
-    if (service.turnaroundHours !== null) {
-      return t('cashier.services.hours', {count: service.turnaroundHours});
-    }
-    return service.estimatedDays === 0
-      ? t('cashier.services.today')
-      : t('cashier.services.days', {count: service.estimatedDays});
-  }
 
   return (
     <View style={tw`flex-1 p-[5px]`}>
@@ -62,7 +52,11 @@ export function ServiceTile({service, lines}: ServiceTileProps) {
           {service.name}
         </Text>
         <Text variant="small" color="secondaryText">
-          {`${format.rupiah(getServicePrice(service, branch.id))}${unitSuffix} · ${formatTurnaround().replace(' ', '\u00a0')}`}
+          {formatServiceSummary(
+            service,
+            getServicePrice(service, branch.id),
+            format,
+          )}
         </Text>
       </Card>
       {lastLine && (
