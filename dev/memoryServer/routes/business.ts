@@ -1,4 +1,5 @@
 import {
+  canAccessBranch,
   getDefaultTemplates,
   getDeviceCode,
   type Branch,
@@ -105,6 +106,12 @@ export const businessRoutes: Routes = {
     const tenant = requireOwner(request);
     const template = requireRecord(tenant.templates, request.id, 'not_found');
     return saveRecord(tenant, tenant.templates, {...template, ...request.body});
+  },
+
+  'GET /branches'(request) {
+    const {tenant, member} = requireMember(request);
+    const branches = [...tenant.branches.values()];
+    return {branches: branches.filter(({id}) => canAccessBranch(member, id))};
   },
 
   'POST /branches': (request: RouteRequest<BranchFields>) =>

@@ -1,0 +1,274 @@
+import {describe, expect, it} from 'vitest';
+
+import {openMemoryShop} from '../../../dev/testPhone/openShop';
+import {TEST_PASSWORD} from '../../../dev/testLogins';
+import {selectBranches, selectBusiness} from '../business/selectors';
+import {selectAllOrders} from '../orders/selectors';
+import {
+  selectFailedCount,
+  selectOutboxEntries,
+  selectUnsentCount,
+  selectWaitingCount,
+} from '../outbox/selectors';
+import {
+  selectCurrentMember,
+  selectSessionStatus,
+  selectSignOutReason,
+} from './selectors';
+import {
+  createBusiness,
+  redeemInvite,
+  refreshSession,
+  resumeSession,
+  signOut,
+  signUp,
+  suspendSession,
+} from './thunks';
+
+const BUSINESS = {
+  name: 'Melati Laundry',
+  branchName: 'Depok',
+  branchAddress: '',
+  timeZone: 'Asia/Jakarta',
+} as const;
+
+async function openShopWithNewUser() {
+  const context = await openMemoryShop();
+  await context.phone.dispatch(signOut());
+  await context.phone.dispatch(
+    signUp({
+      email: 'new@example.com',
+      password: TEST_PASSWORD,
+      displayName: 'Dewi',
+    }),
+  );
+  return context;
+}
+
+async function openShopWithEmployee() {
+  const context = await openMemoryShop();
+  const employee = await context.shop.addEmployee();
+  const otherBranch = await context.shop.addBranch();
+  const phone = await context.addPhone(employee);
+  return {...context, employee, otherBranch, phone};
+}
+
+describe('joining', () => {
+  it('opens a new business at the counter', async () => {
+    const {phone} = await openShopWithNewUser();
+    expect(phone.select(selectSessionStatus)).toBe('noBusiness');
+
+    await phone.dispatch(createBusiness(BUSINESS));
+    await phone.waitUntilIdle();
+
+    expect(phone.select(selectSessionStatus)).toBe('member');
+    expect(phone.select(selectBusiness).name).toBe('Melati Laundry');
+  });
+
+  it('does not refuse an invite whose first response was lost', async () => {
+    const {phone, shop, server} = await openShopWithNewUser();
+    const inviteCode = await shop.createInviteCode();
+    const restoreResponses = server.dropResponses('/invites/redeem');
+    await expect(phone.dispatch(redeemInvite(inviteCode))).rejects.toThrow();
+    restoreResponses();
+
+    await phone.dispatch(redeemInvite(inviteCode));
+
+    expect(phone.select(selectCurrentMember).role).toBe('employee');
+  });
+
+  it('rejects an unknown invite with its status code', async () => {
+    const {phone} = await openShopWithNewUser();
+
+    await expect(
+      phone.dispatch(redeemInvite('AAAAAAAA')),
+    ).rejects.toMatchObject({
+      statusCode: 410,
+    });
+  });
+
+  it("does not upload one business's entries to another", async () => {
+    const {phone, server} = await openMemoryShop();
+    const allowPush = server.dropRequests('/sync/push');
+    phone.saveOrder();
+    await phone.dispatch(signOut());
+    allowPush();
+    await phone.dispatch(
+      signUp({
+        email: 'new@example.com',
+        password: TEST_PASSWORD,
+        displayName: 'Dewi',
+      }),
+    );
+
+    await phone.dispatch(createBusiness(BUSINESS));
+    await phone.waitUntilIdle();
+
+    expect(phone.select(selectWaitingCount)).toBe(1);
+    expect(phone.select(selectAllOrders)).toEqual([]);
+  });
+});
+
+describe('tokens', () => {
+  it('does not sign out on a network error during a refresh', async () => {
+    const {phone, server} = await openMemoryShop();
+    server.expireAccessTokens();
+    server.dropRequests('/auth/refresh');
+
+    await phone.sync();
+
+    expect(phone.select(selectSessionStatus)).toBe('member');
+  });
+
+  it('recovers from a lost response to a refresh', async () => {
+    const {phone, server} = await openMemoryShop();
+    server.expireAccessTokens();
+    const restoreResponses = server.dropResponses('/auth/refresh');
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    restoreResponses();
+    await phone.restart();
+
+    expect(phone.select(selectUnsentCount)).toBe(0);
+  });
+
+  it('refreshes once for concurrent requests', async () => {
+    const {phone, server, getRequests} = await openMemoryShop();
+    server.expireAccessTokens();
+
+    await Promise.all([1, 2, 3].map(() => phone.dispatch(refreshSession())));
+
+    expect(getRequests('/auth/refresh')).toHaveLength(1);
+  });
+
+  it('returns to Sign in when the refresh is refused, and keeps the outbox', async () => {
+    const {phone, server} = await openMemoryShop();
+    server.revokeSessions();
+
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    expect(phone.select(selectSessionStatus)).toBe('signedOut');
+    expect(phone.select(selectSignOutReason)).toBe('expired');
+    expect(phone.select(selectUnsentCount)).toBe(1);
+  });
+
+  it('leaves no token on the phone after signing out offline', async () => {
+    const {phone} = await openMemoryShop();
+    await phone.setOnline(false);
+
+    await phone.dispatch(signOut());
+
+    const values = Array.from(phone.adapters.tokenStorage.values.values());
+    expect(values.join()).not.toContain('Token');
+  });
+});
+
+describe('access changes', () => {
+  it("shows the new branch's existing orders and drops the old branch's", async () => {
+    const {phone, shop, employee, otherBranch} = await openShopWithEmployee();
+    const {id} = await shop.addOrder({branch: otherBranch});
+    await shop.addOrder();
+    await phone.sync();
+
+    await shop.updateEmployee(employee, {branchId: otherBranch.id});
+    await phone.sync();
+
+    expect(phone.select(selectAllOrders)).toMatchObject([{id}]);
+    expect(phone.getStoredKeys('cache/').join()).not.toContain(shop.branch.id);
+  });
+
+  it("hides the old branch's entries until an owner uploads them", async () => {
+    const {phone, shop, employee, otherBranch} = await openShopWithEmployee();
+    await shop.updateEmployee(employee, {branchId: otherBranch.id});
+    const orderId = phone.saveOrder();
+    await phone.waitUntilIdle();
+    expect(phone.select(selectOutboxEntries)).toEqual([]);
+    expect(phone.select(selectWaitingCount)).toBe(1);
+
+    await phone.dispatch(signOut());
+    await phone.signIn(shop.owner);
+
+    expect((await shop.getOrder(orderId)).createdBy).toBe(employee.memberId);
+  });
+
+  it("deletes a deactivated member's cache and keeps the outbox", async () => {
+    const {phone, shop, employee} = await openShopWithEmployee();
+    await shop.updateEmployee(employee, {active: false});
+
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    expect(phone.select(selectSessionStatus)).toBe('deactivated');
+    expect(phone.getStoredKeys('cache/')).toEqual([]);
+    expect(phone.getStoredKeys('outbox/')).toHaveLength(1);
+  });
+
+  it("uploads a reactivated member's entries at the next start", async () => {
+    const {phone, shop, employee} = await openShopWithEmployee();
+    await shop.updateEmployee(employee, {active: false});
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    await shop.updateEmployee(employee, {active: true});
+    await phone.restart();
+
+    expect(phone.select(selectFailedCount)).toBe(0);
+    expect(await shop.listOrders()).toHaveLength(1);
+  });
+
+  it('shows every branch to an owner who follows an employee', async () => {
+    const {phone, shop} = await openShopWithEmployee();
+
+    await phone.dispatch(signOut());
+    await phone.signIn(shop.owner);
+
+    expect(phone.select(selectBranches)).toHaveLength(2);
+  });
+});
+
+describe('a shared phone', () => {
+  async function openSharedPhone() {
+    const context = await openShopWithEmployee();
+    const {phone, shop} = context;
+    const firstUserId = String(phone.store.getState().session.session?.user.id);
+    await phone.dispatch(suspendSession());
+    await phone.signIn(await shop.addEmployee({displayName: 'Budi'}));
+    return {...context, firstUserId};
+  }
+
+  it("resumes an employee's session offline", async () => {
+    const {phone, firstUserId} = await openSharedPhone();
+    await phone.setOnline(false);
+
+    await phone.dispatch(resumeSession(firstUserId));
+
+    expect(phone.select(selectSessionStatus)).toBe('member');
+    expect(phone.select(selectCurrentMember).displayName).toBe('Ayu');
+  });
+
+  it("does not let the previous cashier's late refresh replace the session", async () => {
+    const {phone, server, firstUserId} = await openSharedPhone();
+    server.expireAccessTokens();
+    const releaseRefresh = server.delayRequests('/auth/refresh');
+    const request = phone.dispatch(refreshSession()).catch(() => undefined);
+    await phone.waitUntilIdle();
+
+    await phone.dispatch(resumeSession(firstUserId));
+    releaseRefresh();
+    await request;
+    await phone.dispatch(refreshSession());
+
+    expect(phone.select(selectCurrentMember).displayName).toBe('Ayu');
+  });
+
+  it("never keeps an owner's session", async () => {
+    const {phone} = await openMemoryShop();
+    const userId = String(phone.store.getState().session.session?.user.id);
+
+    await phone.dispatch(suspendSession());
+
+    expect(await phone.dispatch(resumeSession(userId))).toBe(false);
+  });
+});

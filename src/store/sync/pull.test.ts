@@ -1,0 +1,273 @@
+import {DAY_MILLISECONDS} from '@kilau/domain';
+import {describe, expect, it} from 'vitest';
+
+import {openMemoryShop} from '../../../dev/testPhone/openShop';
+import {selectCurrentBranch, selectServices} from '../business/selectors';
+import {selectAllOrders} from '../orders/selectors';
+import {fetchOrders} from '../orders/thunks';
+import {selectPendingCount} from '../outbox/selectors';
+import {switchBranch} from '../preferences/thunks';
+import {cacheRecords} from '../records/thunks';
+import {selectIsClockWrong, selectLastSyncedAt} from './selectors';
+
+describe('pulling', () => {
+  it('does not overwrite local work', async () => {
+    const {phone, shop, server} = await openMemoryShop();
+    const {id: orderId} = await shop.addOrder();
+    await phone.sync();
+    server.rejectRequests('/sync/push');
+    phone.pay(orderId, 50_000);
+    await phone.restart();
+    server.changeEpoch();
+
+    await phone.sync();
+
+    expect(phone.getOrder(orderId)?.paidAmount).toBe(50_000);
+  });
+
+  it('does not replace a record with an older version', async () => {
+    const {phone, shop} = await openMemoryShop();
+    const staleOrder = await shop.addOrder();
+    await shop.push('status.change', {
+      orderId: staleOrder.id,
+      toStatus: 'done',
+    });
+    await phone.sync();
+
+    phone.dispatch(cacheRecords({orders: [staleOrder]}));
+
+    expect(phone.getOrder(staleOrder.id)?.status).toBe('done');
+  });
+
+  it('does not skip a page when the app is killed while storing it', async () => {
+    const {phone, shop} = await openMemoryShop();
+    const {id} = await shop.addOrder();
+    phone.killBeforeWrite(key => key.includes('/orders/'));
+    await phone.sync();
+
+    await phone.restart();
+
+    expect(phone.getOrder(id)).toBeDefined();
+  });
+
+  it('does not keep a cursor whose cache is missing', async () => {
+    const {phone, shop} = await openMemoryShop();
+    const {id} = await shop.addOrder();
+    await phone.sync();
+    phone.adapters.recordStorage.values.clear();
+
+    await phone.restart();
+
+    expect(phone.getOrder(id)).toBeDefined();
+  });
+
+  it("shows an owner's saved record before any pull", async () => {
+    const {phone, shop} = await openMemoryShop();
+    await phone.setOnline(false);
+
+    phone.dispatch(cacheRecords({services: [await shop.addService()]}));
+
+    expect(phone.select(selectServices)).toHaveLength(2);
+  });
+
+  it('loads only the selected branch, and the other again offline', async () => {
+    const {phone, shop} = await openMemoryShop();
+    const branch = await shop.addBranch();
+    const firstOrder = await shop.addOrder();
+    const secondOrder = await shop.addOrder({branch});
+    await phone.sync();
+
+    phone.dispatch(switchBranch(branch.id));
+    await phone.waitUntilIdle();
+    expect(phone.select(selectAllOrders)).toEqual([secondOrder]);
+    await phone.setOnline(false);
+    phone.dispatch(switchBranch(shop.branch.id));
+
+    expect(phone.select(selectAllOrders)).toEqual([firstOrder]);
+  });
+
+  it('remembers the selected branch after a restart', async () => {
+    const {phone, shop} = await openMemoryShop();
+    const branch = await shop.addBranch();
+    await phone.sync();
+    phone.dispatch(switchBranch(branch.id));
+
+    await phone.restart();
+
+    expect(phone.select(selectCurrentBranch).name).toBe('Tebet');
+  });
+
+  it('makes one full pull a day, without a cursor or a branch', async () => {
+    const {phone, serverClock, getRequests} = await openMemoryShop();
+    serverClock.advanceTime(DAY_MILLISECONDS);
+
+    await phone.sync();
+    await phone.sync();
+
+    const urls = getRequests('/sync/pull').map(request => request.url);
+    expect(urls.filter(url => url === '/sync/pull')).toHaveLength(1);
+  });
+
+  it("reports the server's time as the last sync", async () => {
+    const {phone, serverClock} = await openMemoryShop();
+    serverClock.advanceTime(60_000);
+
+    await phone.sync();
+
+    expect(phone.select(selectLastSyncedAt)).toBe('2026-09-15T03:01:00.000Z');
+  });
+
+  it.each([
+    [5, false],
+    [6, true],
+    [-6, true],
+  ])('with a clock %i minutes off, warns: %s', async (minuteCount, isWrong) => {
+    const {phone, serverClock} = await openMemoryShop();
+    phone.adapters.clock.setTime(serverClock.getTime() + minuteCount * 60_000);
+
+    await phone.sync();
+
+    expect(phone.select(selectIsClockWrong)).toBe(isWrong);
+  });
+});
+
+describe('what starts a sync', () => {
+  type Adapters = Awaited<
+    ReturnType<typeof openMemoryShop>
+  >['phone']['adapters'];
+  const triggers: Record<string, (adapters: Adapters) => void> = {
+    'a push message': ({pushGateway}) => pushGateway.emit({type: 'changed'}),
+    'the foreground': ({appLifecycle}) => appLifecycle.setForeground(true),
+    'a reconnection': ({connectivity}) => connectivity.setOnline(true),
+    'the timer': ({clock}) => clock.advanceTime(5 * 60_000),
+  };
+
+  it.each(Object.keys(triggers))(
+    "shows another phone's order after %s",
+    async name => {
+      const {phone, shop} = await openMemoryShop();
+      const {id} = await shop.addOrder();
+
+      triggers[name](phone.adapters);
+      await phone.waitUntilIdle();
+
+      expect(phone.getOrder(id)).toBeDefined();
+    },
+  );
+
+  it('closes the event stream in the background', async () => {
+    const {phone} = await openMemoryShop();
+
+    phone.adapters.appLifecycle.setForeground(false);
+
+    expect(phone.adapters.pushGateway.getRegisteredToken()).toBeNull();
+  });
+
+  it('registers a new token when the event stream refuses the old one', async () => {
+    const {phone, server} = await openMemoryShop();
+    const {pushGateway} = phone.adapters;
+    const expiredToken = pushGateway.getRegisteredToken();
+    server.expireAccessTokens();
+
+    pushGateway.emit({type: 'unauthorized'});
+    await phone.waitUntilIdle();
+
+    expect([null, expiredToken]).not.toContain(
+      pushGateway.getRegisteredToken(),
+    );
+  });
+});
+
+describe('eviction', () => {
+  async function openShopWithSettledOrder() {
+    const context = await openMemoryShop();
+    const {id} = await context.shop.addOrder({
+      paidAmount: 50_000,
+      status: 'delivered',
+    });
+    await context.phone.sync();
+    return {...context, orderId: id};
+  }
+
+  it('removes a settled order after 35 days, and keeps one that is owed', async () => {
+    const {phone, shop, serverClock} = await openShopWithSettledOrder();
+    const {id} = await shop.addOrder({status: 'delivered'});
+    serverClock.advanceTime(36 * DAY_MILLISECONDS);
+
+    await phone.sync();
+
+    expect(phone.select(selectAllOrders)).toMatchObject([{id}]);
+  });
+
+  it("does not go by the phone's clock", async () => {
+    const {phone, orderId} = await openShopWithSettledOrder();
+    phone.adapters.clock.setTime(Date.parse('2030-01-01T00:00:00Z'));
+
+    await phone.sync();
+
+    expect(phone.getOrder(orderId)).toBeDefined();
+  });
+
+  it('spares an order that the outbox references', async () => {
+    const {phone, server, serverClock, orderId} =
+      await openShopWithSettledOrder();
+    server.rejectRequests('/sync/push');
+    phone.pay(orderId, 1_000);
+    serverClock.advanceTime(36 * DAY_MILLISECONDS);
+
+    await phone.sync();
+
+    expect(phone.getOrder(orderId)).toBeDefined();
+  });
+
+  it('can change an evicted order that was fetched again', async () => {
+    const {phone, shop, serverClock, orderId} =
+      await openShopWithSettledOrder();
+    serverClock.advanceTime(36 * DAY_MILLISECONDS);
+    await phone.sync();
+
+    await phone.dispatch(fetchOrders({branchId: shop.branch.id}));
+    phone.pay(orderId, 1_000);
+    await phone.waitUntilIdle();
+
+    expect((await shop.getOrder(orderId)).payments).toHaveLength(2);
+  });
+});
+
+describe('a new epoch', () => {
+  it('replaces cached records, whatever their version', async () => {
+    const {phone, shop, server} = await openMemoryShop();
+    const order = await shop.addOrder();
+    phone.dispatch(
+      cacheRecords({orders: [{...order, version: 999, note: 'Lost'}]}),
+    );
+    await phone.waitUntilIdle();
+    server.changeEpoch();
+
+    await phone.sync();
+
+    expect(phone.getOrder(order.id)).toEqual(order);
+  });
+
+  it('keeps the outbox and uploads it once', async () => {
+    const {phone, shop, server} = await openMemoryShop();
+    await phone.setOnline(false);
+    phone.saveOrder();
+    server.changeEpoch();
+
+    await phone.setOnline(true);
+
+    expect(await shop.listOrders()).toHaveLength(1);
+    expect(phone.select(selectPendingCount)).toBe(0);
+  });
+
+  it('keeps the counter working while the new records cannot be downloaded', async () => {
+    const {phone, server} = await openMemoryShop();
+    server.changeEpoch();
+    server.dropRequests('/sync/pull');
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    expect(phone.trySaveOrder().saved).toBe(true);
+  });
+});
