@@ -1,4 +1,10 @@
-import {getRefundDue, type Order, type Report} from '@kilau/domain';
+import {
+  getDrawerShifts,
+  getRefundDue,
+  type DrawerEvent,
+  type Order,
+  type Report,
+} from '@kilau/domain';
 import {describe, expect, it} from 'vitest';
 
 import {createMemoryServer} from '../memoryServer/createMemoryServer';
@@ -8,7 +14,7 @@ const NOON_IN_JAKARTA = '2026-09-15T05:00:00.000Z';
 
 async function seedShop(now: string) {
   const server = createMemoryServer(() => Date.parse(now));
-  const {owner} = await createDemoShop(server.handleRequest, '', now);
+  const {owner, branch} = await createDemoShop(server.handleRequest, '', now);
   const {orders} = await owner.request<{orders: Order[]}>(
     'GET',
     '/orders?limit=1000',
@@ -17,7 +23,16 @@ async function seedShop(now: string) {
     'GET',
     '/reports?from=2026-08-01&to=2026-09-15',
   );
-  return {orders, report};
+  const drawerEvents: DrawerEvent[] = [];
+  let page = {drawerEvents, cursor: '', hasMore: true};
+  while (page.hasMore) {
+    page = await owner.request(
+      'GET',
+      `/sync/pull?branchId=${branch.id}&since=${page.cursor}`,
+    );
+    drawerEvents.push(...page.drawerEvents);
+  }
+  return {orders, report, drawerEvents};
 }
 
 describe('the demo shop', () => {
@@ -33,6 +48,17 @@ describe('the demo shop', () => {
     const {orders} = await seedShop(NOON_IN_JAKARTA);
 
     expect(orders.filter(order => getRefundDue(order) > 0)).toHaveLength(2);
+  });
+
+  it('closes the drawer each day except today', async () => {
+    const {drawerEvents} = await seedShop(NOON_IN_JAKARTA);
+
+    const shifts = getDrawerShifts(drawerEvents, []);
+
+    expect(shifts).toHaveLength(31);
+    expect(shifts.filter(shift => !shift.close)).toMatchObject([
+      {opening: {businessDate: '2026-09-15'}},
+    ]);
   });
 
   it('has orders today even before the shop opens', async () => {

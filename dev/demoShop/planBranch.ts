@@ -99,14 +99,19 @@ export function planBranch(setup: BranchSetup): Mutation[] {
       compareText(left.occurredAt, right.occurredAt),
     );
 
-  for (let ageInDays = DAY_COUNT - 1; ageInDays >= 0; ageInDays--) {
-    const date = addDays(today, -ageInDays);
-    planDay(plan, date);
+  const applyDay = (date: string) =>
     sortMutations()
       .filter(({occurredAt}) => plan.getDate(occurredAt) === date)
       .forEach(mutation => replica.applyMutation(mutation));
+
+  for (let ageInDays = DAY_COUNT - 1; ageInDays >= 0; ageInDays--) {
+    const date = addDays(today, -ageInDays);
+    planDay(plan, date);
+    applyDay(date);
     if (date !== today) {
       planDrawerClose(plan, replica, date);
+      // Only the close is new: applying a mutation twice has no second effect.
+      applyDay(date);
     }
   }
   return sortMutations();
