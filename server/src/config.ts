@@ -12,10 +12,12 @@ const environmentSchema = databaseEnvironmentSchema
     JWT_SECRET: z.string().min(32),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    PUBLIC_URL: z.url({protocol: /^https?$/}).optional(),
+    PUBLIC_URL: z.url({protocol: /^https?$/}).default('http://localhost'),
     SMTP_URL: z.url({protocol: /^smtps?$/}).optional(),
-    MAIL_FROM: z.string().default('Kilau <no-reply@localhost>'),
-    TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+    MAIL_FROM: z.string().optional(),
+    TRUST_PROXY: z
+      .union([z.stringbool({truthy: ['true'], falsy: ['false']}), z.string()])
+      .default(false),
     IP_RATE_LIMIT: z.coerce.number().int().min(1).default(120),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info', 'debug'])
@@ -27,10 +29,10 @@ const environmentSchema = databaseEnvironmentSchema
     jwtSecret: environment.JWT_SECRET,
     host: environment.HOST,
     port: environment.PORT,
-    /** Has no trailing slash. */
-    publicUrl: environment.PUBLIC_URL?.replace(/\/+$/, ''),
     smtpUrl: environment.SMTP_URL,
-    mailFrom: environment.MAIL_FROM,
+    mailFrom:
+      environment.MAIL_FROM ??
+      `Kilau <no-reply@${new URL(environment.PUBLIC_URL).hostname}>`,
     trustProxy: environment.TRUST_PROXY,
     /** Requests per minute from one IP address to one rate-limited route. */
     ipRateLimit: environment.IP_RATE_LIMIT,
@@ -47,7 +49,9 @@ function parseEnvironment<Output>(
   const nonEmptyEntries = Object.entries(environment).filter(
     ([, value]) => value !== '',
   );
-  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
+  const result = schema.safeParse(Object.fromEntries(nonEmptyEntries), {
+    error: issue => (issue.input === undefined ? 'Required' : undefined),
+  });
   if (!result.success) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   }

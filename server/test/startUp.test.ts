@@ -33,6 +33,14 @@ describe('configuration', () => {
     );
   });
 
+  it('derives the sender address from PUBLIC_URL', () => {
+    const PUBLIC_URL = 'https://kilau.example.com';
+
+    expect(loadConfig({...environment, PUBLIC_URL}).mailFrom).toBe(
+      'Kilau <no-reply@kilau.example.com>',
+    );
+  });
+
   it('treats an empty variable as unset', () => {
     expect(loadConfig({...environment, SMTP_URL: ''}).smtpUrl).toBeUndefined();
   });
