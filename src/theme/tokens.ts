@@ -8,12 +8,12 @@ const fills = {
   onFill: '#ffffff',
   hero: '#1565c0',
   heroInset: '#0d47a1',
-  backdrop: '#0b1220',
   transparent: 'transparent',
 };
 
 const light = {
   ...fills,
+  backdrop: '#0b1220',
   background: '#f4f6f9',
   card: '#ffffff',
   input: '#f0f3f7',
@@ -38,6 +38,7 @@ export type ColorName = keyof Palette;
 
 const dark: Palette = {
   ...fills,
+  backdrop: '#000000',
   background: '#121212',
   card: '#1e1e1e',
   input: '#2a2d32',

@@ -47,9 +47,9 @@ export function createFormatter({language, timeZone, today}: FormatterOptions) {
     getBusinessTime(timestamp, timeZone);
 
   function formatNumber(value: number) {
-    return Number.isInteger(value)
-      ? formatInteger(value, language)
-      : formatQuantity(value, language);
+    return formatQuantity(value, language).replace(/^\d+/, digits =>
+      formatInteger(Number(digits), language),
+    );
   }
 
   function getRelativeDayName(date: string) {
@@ -85,8 +85,11 @@ export function createFormatter({language, timeZone, today}: FormatterOptions) {
       if (from === to) {
         return formatDayMonth(to);
       }
+      if (from.slice(0, 4) !== to.slice(0, 4)) {
+        return `${formatPattern(from, 'D MMM YYYY')} – ${formatPattern(to, 'D MMM YYYY')}`;
+      }
       const isSameMonth = from.slice(0, 7) === to.slice(0, 7);
-      return `${isSameMonth ? formatPattern(from, 'D') : formatDayMonth(from)} – ${formatDayMonth(to)}`;
+      return `${formatPattern(from, isSameMonth ? 'D' : 'D MMM')} – ${formatDayMonth(to)}`;
     },
     /** `08:42` */
     time: formatTime,

@@ -6,6 +6,9 @@ import {Touchable} from '../controls/Touchable';
 import {Text} from '../display/Text';
 import {MonthCalendar} from './MonthCalendar';
 
+/** Keeps a sheet's height, and so the month buttons, fixed from month to month. */
+const SIX_WEEK_HEIGHT = 344;
+
 export interface DateRange {
   from: string;
   to: string;
@@ -18,11 +21,13 @@ export interface DateLimits {
 
 interface DatePickerProps extends DateLimits {
   selection: DateRange | undefined;
+  hasYearButtons?: boolean;
   onDatePress: (date: string) => void;
 }
 
 export function DatePicker({
   selection,
+  hasYearButtons,
   onDatePress,
   minDate,
   maxDate,
@@ -70,12 +75,15 @@ export function DatePicker({
   }
 
   return (
-    <MonthCalendar
-      month={month}
-      onMonthChange={setMonth}
-      minDate={minDate}
-      maxDate={maxDate}
-      renderDay={renderDay}
-    />
+    <View style={{minHeight: SIX_WEEK_HEIGHT}}>
+      <MonthCalendar
+        hasYearButtons={hasYearButtons}
+        month={month}
+        onMonthChange={setMonth}
+        minDate={minDate}
+        maxDate={maxDate}
+        renderDay={renderDay}
+      />
+    </View>
   );
 }

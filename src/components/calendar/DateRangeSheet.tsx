@@ -99,6 +99,7 @@ export function DateRangeSheet({
         </>
       }>
       <DatePicker
+        hasYearButtons
         selection={range}
         maxDate={format.today}
         onDatePress={handleDatePress}

@@ -14,6 +14,22 @@ const WEEK_DATES = Array.from({length: 7}, (_, index) =>
   addDays(REFERENCE_MONDAY, index),
 );
 
+const STEPS = {
+  previousYear: {icon: 'chevron-double-left', monthCount: -12},
+  previousMonth: {icon: 'chevron-left', monthCount: -1},
+  nextMonth: {icon: 'chevron-right', monthCount: 1},
+  nextYear: {icon: 'chevron-double-right', monthCount: 12},
+} as const;
+
+function clampMonth(month: string, minDate = month, maxDate = month) {
+  const minMonth = minDate.slice(0, 7);
+  const maxMonth = maxDate.slice(0, 7);
+  if (month < minMonth) {
+    return minMonth;
+  }
+  return month > maxMonth ? maxMonth : month;
+}
+
 type DayRenderer = (date: string) => ReactNode;
 
 // The library memoizes its days, so they read the current renderer from a context.
@@ -33,6 +49,7 @@ interface MonthCalendarProps {
   /** Months entirely outside these dates cannot be reached. */
   minDate?: string;
   maxDate?: string;
+  hasYearButtons?: boolean;
   renderDay: DayRenderer;
 }
 
@@ -41,6 +58,7 @@ export function MonthCalendar({
   onMonthChange,
   minDate,
   maxDate,
+  hasYearButtons = false,
   renderDay,
 }: MonthCalendarProps) {
   const {t} = useTranslation();
@@ -51,27 +69,37 @@ export function MonthCalendar({
     [colors],
   );
   const firstDate = `${month}-01`;
-  const getAdjacentMonth = (offset: number) =>
-    moment.utc(firstDate).add(offset, 'month').format('YYYY-MM');
+
+  function renderStepButton(step: keyof typeof STEPS) {
+    const {icon, monthCount} = STEPS[step];
+    const steppedMonth = moment
+      .utc(firstDate)
+      .add(monthCount, 'month')
+      .format('YYYY-MM');
+    const targetMonth = clampMonth(steppedMonth, minDate, maxDate);
+    return (
+      <IconButton
+        icon={icon}
+        label={t(`common.calendar.${step}`)}
+        disabled={targetMonth === month}
+        onPress={() => onMonthChange(targetMonth)}
+      />
+    );
+  }
 
   return (
     <View>
       <View style={tw`flex-row items-center`}>
-        <IconButton
-          icon="chevron-left"
-          label={t('common.calendar.previousMonth')}
-          disabled={minDate !== undefined && month <= minDate.slice(0, 7)}
-          onPress={() => onMonthChange(getAdjacentMonth(-1))}
-        />
+        {hasYearButtons && renderStepButton('previousYear')}
+        {renderStepButton('previousMonth')}
         <Text role="heading" weight="bold" align="center" style={tw`flex-1`}>
-          {format.datePattern(firstDate, 'MMMM YYYY')}
+          {format.datePattern(
+            firstDate,
+            hasYearButtons ? 'MMM YYYY' : 'MMMM YYYY',
+          )}
         </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('common.calendar.nextMonth')}
-          disabled={maxDate !== undefined && month >= maxDate.slice(0, 7)}
-          onPress={() => onMonthChange(getAdjacentMonth(1))}
-        />
+        {renderStepButton('nextMonth')}
+        {hasYearButtons && renderStepButton('nextYear')}
       </View>
       <View aria-hidden style={tw`flex-row pb-1`}>
         {WEEK_DATES.map(date => (

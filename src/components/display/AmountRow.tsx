@@ -3,6 +3,9 @@ import {useTheme} from '../../context/ThemeContext';
 import type {ColorName} from '../../theme';
 import {Text} from './Text';
 
+/** Past this many characters, an item's label gets a line of its own. */
+const MAX_INLINE_LENGTH = 40;
+
 interface AmountRowProps {
   label: string;
   value: string;
@@ -21,29 +24,38 @@ export function AmountRow({
 }: AmountRowProps) {
   const {tw} = useTheme();
   const textVariant = variant === 'total' ? 'title' : 'detail';
+  const isStacked =
+    variant === 'item' && label.length + value.length > MAX_INLINE_LENGTH;
+  const labelText = (
+    <Text
+      variant={textVariant}
+      weight={variant === 'item' ? 'semibold' : undefined}
+      color={variant === 'summary' ? 'secondaryText' : 'text'}>
+      {label}
+    </Text>
+  );
+
   return (
-    <View style={tw`flex-row items-center justify-between gap-3`}>
-      <View style={tw`flex-1`}>
+    <View>
+      {isStacked && labelText}
+      <View style={tw`flex-row items-center justify-between gap-3`}>
+        <View style={tw`flex-1`}>
+          {!isStacked && labelText}
+          {detail ? (
+            <Text variant="small" color="secondaryText">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         <Text
           variant={textVariant}
-          weight={variant === 'item' ? 'semibold' : undefined}
-          color={variant === 'summary' ? 'secondaryText' : 'text'}>
-          {label}
+          weight={variant === 'total' ? 'bold' : 'semibold'}
+          color={valueColor}
+          align="right"
+          style={tw`max-w-2/3`}>
+          {value}
         </Text>
-        {detail ? (
-          <Text variant="small" color="secondaryText">
-            {detail}
-          </Text>
-        ) : null}
       </View>
-      <Text
-        variant={textVariant}
-        weight={variant === 'total' ? 'bold' : 'semibold'}
-        color={valueColor}
-        align="right"
-        style={tw`max-w-2/3`}>
-        {value}
-      </Text>
     </View>
   );
 }

@@ -1,4 +1,9 @@
-import {parseQuantity, parseRupiah, validateAmount} from '@kilau/domain';
+import {
+  groupTypedAmount,
+  parseQuantity,
+  parseRupiah,
+  validateAmount,
+} from '@kilau/domain';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
@@ -48,6 +53,9 @@ export function MoneyField<Values extends FieldValues>(
       inputMode="numeric"
       prefix={t('common.currencySymbol')}
       validate={amount => validateAmount(amount)}
+      formatOnChange={(previousText, text) =>
+        groupTypedAmount(previousText, text, format.language)
+      }
       formatOnBlur={groupDigits}
       {...props}
       parse={parseRupiah}

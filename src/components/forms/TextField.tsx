@@ -9,6 +9,8 @@ export interface TextFieldProps<Values extends FieldValues>
     Omit<InputProps, 'value' | 'error' | 'ref' | 'onBlur'> {
   label: string;
   validate?: FieldValidator<string, Values>;
+  /** Rewrites the text after each edit. */
+  formatOnChange?: (previousText: string, text: string) => string;
   /** Rewrites the text when the field loses focus. */
   formatOnBlur?: (text: string) => string;
 }
@@ -17,6 +19,7 @@ export function TextField<Values extends FieldValues>({
   control,
   name,
   validate,
+  formatOnChange,
   formatOnBlur,
   onChangeText,
   ...inputProps
@@ -35,7 +38,8 @@ export function TextField<Values extends FieldValues>({
     },
   });
 
-  function handleChangeText(text: string) {
+  function handleChangeText(typedText: string) {
+    const text = formatOnChange?.(field.value, typedText) ?? typedText;
     field.onChange(text);
     onChangeText?.(text);
   }

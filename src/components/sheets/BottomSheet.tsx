@@ -1,4 +1,4 @@
-import {useRef, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -40,7 +40,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
+  const {tw, scheme} = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const {isPresented, markShown, markHidden} = useSheetPresentation(visible);
@@ -84,10 +84,11 @@ export function BottomSheet({
     );
   }
 
-  function handleWillShow() {
-    Keyboard.dismiss();
-    markShown();
-  }
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
 
   function handleHide() {
     markHidden();
@@ -108,7 +109,7 @@ export function BottomSheet({
       animationOutTiming={duration}
       backdropTransitionInTiming={duration}
       backdropTransitionOutTiming={1}
-      backdropOpacity={0.55}
+      backdropOpacity={scheme === 'dark' ? 0.75 : 0.55}
       customBackdrop={
         <Pressable
           accessible={false}
@@ -118,7 +119,7 @@ export function BottomSheet({
         />
       }
       onBackButtonPress={onClose}
-      onModalWillShow={handleWillShow}
+      onModalWillShow={markShown}
       onModalHide={handleHide}
       style={tw`m-0`}>
       <KeyboardAvoidingView

@@ -7,11 +7,10 @@ import {
   FormError,
   PasswordField,
   Screen,
-  Text,
+  Footnote,
   useDiscardGuard,
   useToast,
 } from '../../components';
-import {useTheme} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import type {ScreenProps} from '../../navigation/types';
 import {getErrorCode} from '../../services/api/ApiError';
@@ -21,7 +20,6 @@ export function ChangePasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
   const api = useApi();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -36,7 +34,7 @@ export function ChangePasswordScreen({
       await api.post('/me/password', {body});
       showToast(t('account.passwordChanged'));
       allowLeave();
-      navigation.goBack();
+      navigation.popTo('Account');
     } catch (error) {
       setError(
         getErrorCode(error) === 'wrong_password' ? 'currentPassword' : 'root',
@@ -72,9 +70,7 @@ export function ChangePasswordScreen({
           validate={validatePassword}
         />
       </Card>
-      <Text variant="caption" color="secondaryText" style={tw`px-1`}>
-        {t('account.changePasswordHint')}
-      </Text>
+      <Footnote>{t('account.changePasswordHint')}</Footnote>
       {discardSheet}
     </Screen>
   );

@@ -11,7 +11,7 @@ import {
 import {useFormat, useTheme} from '../../context';
 import type {ReportResult} from '../../store/reports/lastReport';
 import {RevenueChart} from './chart/RevenueChart';
-import {getChangePercent, getPreviousRange} from './reportRanges';
+import {getChangePercent} from './reportRanges';
 
 const CHANGE_APPEARANCE = {
   up: {icon: 'arrow-up', tone: 'success'},
@@ -48,9 +48,8 @@ export function RevenueCard({
   const format = useFormat();
   const changePercent = getChangePercent(
     report.revenueReceived,
-    previousRevenue ?? 0,
+    previousRevenue,
   );
-  const previousRange = getPreviousRange(query);
 
   return (
     <Card>
@@ -62,11 +61,11 @@ export function RevenueCard({
           {changePercent !== null && <ChangeBadge percent={changePercent} />}
         </Row>
         <AmountText>{format.rupiah(report.revenueReceived)}</AmountText>
-        {previousRevenue !== null && (
+        {previousRevenue > 0 && (
           <Text variant="small" color="secondaryText">
             {t('reports.previousRevenue', {
               amount: format.rupiah(previousRevenue),
-              range: format.dateRange(previousRange.from, previousRange.to),
+              count: report.dailyTotals.length,
             })}
           </Text>
         )}

@@ -18,7 +18,7 @@ export function useReport({from, to, branchId}: ReportQuery) {
     query: {...getPreviousRange({from, to}), branch: branchId},
   });
   const {data: report, errorCode} = current;
-  const previousRevenue = previous.data?.revenueReceived ?? null;
+  const previousRevenue = previous.data?.revenueReceived ?? 0;
   const isWaitingForPrevious = previous.isLoading;
   const isUpToDate = !current.isFetching && errorCode === null;
 

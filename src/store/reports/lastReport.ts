@@ -20,8 +20,8 @@ export interface ReportQuery {
 export interface ReportResult {
   query: ReportQuery;
   report: Report;
-  /** `null` when the previous period failed to load. */
-  previousRevenue: number | null;
+  /** Also 0 when the previous period failed to load, which hides the comparison. */
+  previousRevenue: number;
 }
 
 interface StoredReport {

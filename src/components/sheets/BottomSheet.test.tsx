@@ -1,0 +1,44 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import '../../i18n';
+import {BottomSheet} from './BottomSheet';
+import {SheetStackProvider} from './SheetStack';
+
+function Sheets({
+  openTitle,
+  onClose = () => {},
+}: {
+  openTitle: string;
+  onClose?: () => void;
+}) {
+  return (
+    <SheetStackProvider>
+      {['Hand over', 'Payment'].map(title => (
+        <BottomSheet
+          key={title}
+          title={title}
+          visible={title === openTitle}
+          onClose={onClose}
+        />
+      ))}
+    </SheetStackProvider>
+  );
+}
+
+it('presents the next sheet only after the previous one has closed', async () => {
+  render(<Sheets openTitle="Hand over" />);
+
+  screen.rerender(<Sheets openTitle="Payment" />);
+
+  expect(screen.queryByText('Payment')).toBeNull();
+  expect(await screen.findByText('Payment')).toBeOnTheScreen();
+  expect(screen.queryByText('Hand over')).toBeNull();
+});
+
+it('asks to close on Android’s Back', () => {
+  const onClose = jest.fn();
+  render(<Sheets openTitle="Payment" onClose={onClose} />);
+
+  fireEvent(screen.getByText('Payment'), 'requestClose');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
