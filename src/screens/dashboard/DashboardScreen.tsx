@@ -1,17 +1,19 @@
 import {TabScreen} from '../../components';
 import {selectDashboard} from '../../store/dashboard/selectors';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectAllOrders} from '../../store/orders/selectors';
 import {selectLastSyncedAt} from '../../store/sync/selectors';
-import {syncRequested} from '../../store/sync/slice';
+import {useSyncNow} from '../../store/sync/useSyncNow';
+import {AlertPrompt} from '../alerts/AlertPrompt';
 import {BranchDownloadState} from '../orders/shared/BranchDownloadState';
 import {AttentionSection} from './AttentionSection';
+import {DashboardSkeleton} from './DashboardSkeleton';
 import {FirstOrderHint} from './FirstOrderHint';
 import {RevenueCard} from './RevenueCard';
 import {StatusCounts} from './StatusCounts';
 
 export function DashboardScreen() {
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const dashboard = useAppSelector(selectDashboard);
   const hasOrders = useAppSelector(state => selectAllOrders(state).length > 0);
   const isDownloaded = useAppSelector(
@@ -19,7 +21,7 @@ export function DashboardScreen() {
   );
 
   return (
-    <TabScreen onRefresh={() => dispatch(syncRequested())}>
+    <TabScreen onRefresh={syncNow}>
       {hasOrders || isDownloaded ? (
         <>
           <RevenueCard dashboard={dashboard} />
@@ -29,9 +31,10 @@ export function DashboardScreen() {
           ) : (
             <FirstOrderHint />
           )}
+          <AlertPrompt />
         </>
       ) : (
-        <BranchDownloadState />
+        <BranchDownloadState skeleton={<DashboardSkeleton />} />
       )}
     </TabScreen>
   );

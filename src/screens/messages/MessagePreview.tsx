@@ -1,7 +1,5 @@
 import type {Order, TemplateStatus} from '@kilau/domain';
-import {View} from 'react-native';
-import {Text} from '../../components';
-import {useTheme} from '../../context';
+import {MessageBubble} from '../../components';
 import {useAppSelector} from '../../store/hooks';
 import {selectMessageText} from '../../store/messages/selectors';
 
@@ -12,11 +10,6 @@ export function MessagePreview({
   order: Order;
   status: TemplateStatus;
 }) {
-  const {tw} = useTheme();
   const text = useAppSelector(state => selectMessageText(state, order, status));
-  return (
-    <View style={tw`rounded-card rounded-br-sm bg-successSurface px-3.5 py-3`}>
-      <Text variant="detail">{text}</Text>
-    </View>
-  );
+  return <MessageBubble text={text} />;
 }

@@ -7,10 +7,10 @@ import {
   Button,
   Card,
   EmptyState,
+  Footnote,
   FormError,
   IntakeFields,
   Screen,
-  Text,
   toIntakeDetails,
   toIntakeValues,
   useDiscardGuard,
@@ -91,9 +91,7 @@ function OrderEditForm({order}: {order: Order}) {
         </FormProvider>
         <RackField control={form.control} name="rack" />
       </Card>
-      <Text variant="caption" color="secondaryText">
-        {t('orders.edit.hint')}
-      </Text>
+      <Footnote>{t('orders.edit.hint')}</Footnote>
       {discardSheet}
     </Screen>
   );

@@ -3,11 +3,11 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {List, TabScreen} from '../../components';
 import {useTheme} from '../../context';
 import type {TabScreenProps} from '../../navigation/types';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {isFilterEmpty, type OrderFilter} from '../../store/orders/orderFilter';
 import {selectOrders} from '../../store/orders/selectors';
 import {useOlderOrders} from '../../store/orders/useOlderOrders';
-import {syncRequested} from '../../store/sync/slice';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {DayHeader} from './list/DayHeader';
 import {EmptyList} from './list/EmptyList';
 import {ListControls} from './list/ListControls';
@@ -36,7 +36,7 @@ function getReminderStatus({
 
 export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>) {
   const {tw} = useTheme();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const requestedFilter = route.params?.filter ?? NO_FILTER;
   const [filter, setFilter] = useState(requestedFilter);
   const [searchText, setSearchText] = useState('');
@@ -68,6 +68,16 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>) {
     [endSelection],
   );
   useEffect(() => resetList(requestedFilter), [requestedFilter, resetList]);
+
+  // An empty list has no end to reach. A search requests its own first page.
+  const {hasMore, errorCode, loadMore} = olderOrders;
+  const needsFirstPage =
+    orders.length === 0 && searchText === '' && hasMore && !errorCode;
+  useEffect(() => {
+    if (needsFirstPage) {
+      loadMore();
+    }
+  }, [loadMore, needsFirstPage]);
 
   const handleOpen = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', {orderId}),
@@ -133,8 +143,8 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>) {
         keyExtractor={item => item.key}
         getItemType={item => item.type}
         contentContainerStyle={tw`px-4 pb-4`}
-        onRefresh={() => dispatch(syncRequested())}
-        onEndReached={olderOrders.errorCode ? undefined : olderOrders.loadMore}
+        onRefresh={syncNow}
+        onEndReached={errorCode ? undefined : loadMore}
         ListEmptyComponent={
           <EmptyList
             isNarrowed={!isFilterEmpty(filter) || searchText !== ''}

@@ -56,9 +56,8 @@ export function PaymentRow({order, payment, onReverse}: PaymentRowProps) {
             {`${format.dateTime(payment.paidAt)} · ${memberName}`}
           </Text>
         </View>
-        <Text {...textProps}>{amount}</Text>
         {onReverse && (
-          <View style={tw`-my-1.5 -ml-2 -mr-3`}>
+          <View style={tw`-mx-2 -my-1.5`}>
             <IconButton
               icon="undo-variant"
               color="secondaryText"
@@ -67,6 +66,7 @@ export function PaymentRow({order, payment, onReverse}: PaymentRowProps) {
             />
           </View>
         )}
+        <Text {...textProps}>{amount}</Text>
       </Row>
       {payment.carriedFromPaymentId !== null && (
         <Text variant="small" color="secondaryText">

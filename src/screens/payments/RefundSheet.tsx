@@ -5,7 +5,6 @@ import {
   validateAmount,
   type Order,
 } from '@kilau/domain';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   BottomSheet,
@@ -13,14 +12,11 @@ import {
   FormError,
   MoneyField,
   PickerField,
+  useMutationForm,
   useToast,
   type SheetProps,
 } from '../../components';
 import {useFormat} from '../../context';
-import {useErrorMessage} from '../../i18n/useErrorMessage';
-import {useAppDispatch} from '../../store/hooks';
-import {saveMutation} from '../../store/outbox/thunks';
-import {useMutationId} from '../../store/outbox/useMutationId';
 import {useMethodOptions} from './useMethodOptions';
 
 export function RefundSheet({
@@ -29,35 +25,23 @@ export function RefundSheet({
 }: SheetProps & {order: Order}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const methodOptions = useMethodOptions();
-  const id = useMutationId();
   const refundDue = getRefundDue(order);
   const payments = getActivePayments(order);
-  const {control, handleSubmit, setError} = useForm({
-    mode: 'onTouched',
+  const {control, handleSave} = useMutationForm({
     defaultValues: {
       amount: format.number(refundDue),
       method: payments[payments.length - 1]?.method ?? 'cash',
     },
-  });
-
-  const handleSave = handleSubmit(({amount, method}) => {
-    const result = dispatch(
-      saveMutation({
-        id,
-        type: 'refund.create',
-        payload: {orderId: order.id, amount: parseRupiah(amount) ?? 0, method},
-      }),
-    );
-    if (!result.saved) {
-      setError('root', {message: getErrorMessage(result.errorCode)});
-      return;
-    }
-    sheetProps.onClose();
-    showToast(t('payments.refund.saved'));
+    toMutation: ({amount, method}) => ({
+      type: 'refund.create',
+      payload: {orderId: order.id, amount: parseRupiah(amount) ?? 0, method},
+    }),
+    onSaved() {
+      sheetProps.onClose();
+      showToast(t('payments.refund.saved'));
+    },
   });
 
   return (

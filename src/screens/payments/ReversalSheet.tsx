@@ -7,7 +7,7 @@ import {
   type Payment,
   type PaymentMethod,
 } from '@kilau/domain';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   BottomSheet,
@@ -17,14 +17,12 @@ import {
   PickerField,
   SwitchField,
   TextField,
+  useMutationForm,
   useSheetDiscardGuard,
   useToast,
   type SheetProps,
 } from '../../components';
 import {useFormat} from '../../context';
-import {useErrorMessage} from '../../i18n/useErrorMessage';
-import {useAppDispatch} from '../../store/hooks';
-import {createId, saveMutation} from '../../store/outbox/thunks';
 import {useMutationId} from '../../store/outbox/useMutationId';
 import {useMethodOptions} from './useMethodOptions';
 
@@ -48,14 +46,11 @@ export function ReversalSheet({
 }: ReversalSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
   const methodOptions = useMethodOptions();
-  const id = useMutationId();
+  const replacementId = useMutationId();
   const takenAmount = getTakenAmount(payment);
-  const {control, handleSubmit, setError, formState} = useForm<ReversalValues>({
-    mode: 'onTouched',
+  const {control, isDirty, handleSave} = useMutationForm<ReversalValues>({
     defaultValues: {
       reason: '',
       isReplaced: false,
@@ -63,36 +58,28 @@ export function ReversalSheet({
       method: payment.method === 'cash' ? 'transfer' : 'cash',
       amount: format.number(takenAmount),
     },
+    toMutation: values => ({
+      type: 'payment.reverse',
+      payload: {
+        orderId: order.id,
+        paymentId: payment.id,
+        reason: values.reason.trim(),
+        replacement: values.isReplaced
+          ? {
+              id: replacementId,
+              amount: parseRupiah(values.amount) ?? 0,
+              method: values.method,
+            }
+          : null,
+      },
+    }),
+    onSaved() {
+      onClose();
+      showToast(t('payments.reversal.saved'));
+    },
   });
   const isReplaced = useWatch({control, name: 'isReplaced'});
-  const {requestClose, discardSheet} = useSheetDiscardGuard(
-    formState.isDirty,
-    onClose,
-  );
-
-  const handleSave = handleSubmit(({reason, method, amount}) => {
-    const replacement = isReplaced
-      ? {id: dispatch(createId()), amount: parseRupiah(amount) ?? 0, method}
-      : null;
-    const result = dispatch(
-      saveMutation({
-        id,
-        type: 'payment.reverse',
-        payload: {
-          orderId: order.id,
-          paymentId: payment.id,
-          reason: reason.trim(),
-          replacement,
-        },
-      }),
-    );
-    if (!result.saved) {
-      setError('root', {message: getErrorMessage(result.errorCode)});
-      return;
-    }
-    onClose();
-    showToast(t('payments.reversal.saved'));
-  });
+  const {requestClose, discardSheet} = useSheetDiscardGuard(isDirty, onClose);
 
   return (
     <>

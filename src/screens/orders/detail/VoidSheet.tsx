@@ -1,18 +1,14 @@
 import {getHeldAmount, validateReason, type Order} from '@kilau/domain';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   ConfirmSheet,
   FormError,
   TextField,
+  useMutationForm,
   useSheetDiscardGuard,
   type SheetProps,
 } from '../../../components';
 import {useFormat} from '../../../context';
-import {useErrorMessage} from '../../../i18n/useErrorMessage';
-import {useAppDispatch} from '../../../store/hooks';
-import {saveMutation} from '../../../store/outbox/thunks';
-import {useMutationId} from '../../../store/outbox/useMutationId';
 
 interface VoidSheetProps extends SheetProps {
   order: Order;
@@ -22,34 +18,19 @@ interface VoidSheetProps extends SheetProps {
 export function VoidSheet({order, onVoided, visible, onClose}: VoidSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
-  const getErrorMessage = useErrorMessage();
-  const id = useMutationId();
-  const {control, handleSubmit, setError, formState} = useForm({
-    mode: 'onTouched',
+  const {control, isDirty, handleSave} = useMutationForm({
     defaultValues: {reason: ''},
+    toMutation: ({reason}) => ({
+      type: 'order.void',
+      payload: {orderId: order.id, reason: reason.trim()},
+    }),
+    onSaved() {
+      onClose();
+      onVoided();
+    },
   });
-  const {requestClose, discardSheet} = useSheetDiscardGuard(
-    formState.isDirty,
-    onClose,
-  );
+  const {requestClose, discardSheet} = useSheetDiscardGuard(isDirty, onClose);
   const heldAmount = getHeldAmount(order);
-
-  const handleVoid = handleSubmit(({reason}) => {
-    const result = dispatch(
-      saveMutation({
-        id,
-        type: 'order.void',
-        payload: {orderId: order.id, reason: reason.trim()},
-      }),
-    );
-    if (!result.saved) {
-      setError('root', {message: getErrorMessage(result.errorCode)});
-      return;
-    }
-    onClose();
-    onVoided();
-  });
 
   return (
     <>
@@ -68,7 +49,7 @@ export function VoidSheet({order, onVoided, visible, onClose}: VoidSheetProps) {
         }
         confirmLabel={t('orders.void.confirm')}
         cancelLabel={t('orders.void.cancel')}
-        onConfirm={handleVoid}>
+        onConfirm={handleSave}>
         <FormError control={control} />
         <TextField
           control={control}

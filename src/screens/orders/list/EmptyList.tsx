@@ -24,7 +24,7 @@ export function EmptyList({isNarrowed, isLoading, onClear}: EmptyListProps) {
 
   function renderContent() {
     if (!isDownloaded) {
-      return <BranchDownloadState />;
+      return <BranchDownloadState skeleton={<SkeletonList />} />;
     }
     if (isLoading) {
       return <SkeletonList />;

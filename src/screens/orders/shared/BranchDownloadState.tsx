@@ -1,5 +1,6 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorState, SkeletonList} from '../../../components';
+import {ErrorState} from '../../../components';
 import {useErrorMessage} from '../../../i18n/useErrorMessage';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {
@@ -9,7 +10,7 @@ import {
 import {syncRequested} from '../../../store/sync/slice';
 
 /** Stands in for the orders of a branch that this phone has not downloaded yet. */
-export function BranchDownloadState() {
+export function BranchDownloadState({skeleton}: {skeleton: ReactNode}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
@@ -17,7 +18,7 @@ export function BranchDownloadState() {
     selectIsOnline(state) ? selectSyncErrorCode(state) : 'network_error',
   );
   if (!errorCode) {
-    return <SkeletonList />;
+    return skeleton;
   }
   return (
     <ErrorState

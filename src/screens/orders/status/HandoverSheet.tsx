@@ -1,10 +1,12 @@
 import {
   getBalance,
+  isOpenStatus,
   LIMITS,
   sumBy,
   validateText,
   type Order,
 } from '@kilau/domain';
+import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -32,7 +34,8 @@ interface HandoverSheetProps extends SheetProps {
 export function HandoverSheet({
   orderIds,
   onHandedOver,
-  ...sheetProps
+  visible,
+  onClose,
 }: HandoverSheetProps) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -44,7 +47,9 @@ export function HandoverSheet({
     defaultValues: {collectorName: ''},
   });
 
-  const orders = useOrders(orderIds);
+  const orders = useOrders(orderIds).filter(order =>
+    isOpenStatus(order.status),
+  );
   const count = orders.length;
   const balance = sumBy(orders, getBalance);
   const customerId = orders[0]?.customerId ?? '';
@@ -57,6 +62,13 @@ export function HandoverSheet({
     order => !orderIds.includes(order.id),
   );
 
+  // Another phone can void or hand over the orders while the sheet is open.
+  useEffect(() => {
+    if (count === 0 && visible) {
+      onClose();
+    }
+  }, [count, onClose, visible]);
+
   const handleHandover = handleSubmit(({collectorName}) => {
     const errorCode = dispatch(
       changeStatuses(orders, {
@@ -68,7 +80,7 @@ export function HandoverSheet({
       setError('root', {message: getErrorMessage(errorCode)});
       return;
     }
-    sheetProps.onClose();
+    onClose();
     onHandedOver();
   });
 
@@ -97,7 +109,8 @@ export function HandoverSheet({
   return (
     <>
       <ConfirmSheet
-        {...sheetProps}
+        visible={visible}
+        onClose={onClose}
         tone={balance > 0 ? 'warning' : 'success'}
         icon={balance > 0 ? 'cash-clock' : 'hand-extended-outline'}
         title={
