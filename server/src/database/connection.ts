@@ -5,7 +5,7 @@ import type {Tables} from './tables';
 /** One pooled connection. Repository functions take it as a parameter. */
 export interface Transaction {
   query: Kysely<Tables>;
-  /** For named prepared statements and cursors. */
+  /** For prepared statements. */
   client: pg.PoolClient;
 }
 
@@ -27,26 +27,15 @@ function getQueryBuilder(client: pg.PoolClient): Kysely<Tables> {
   return queryBuilder;
 }
 
-/**
- * Sends `openingStatements`, which start with BEGIN, in one round trip, and
- * passes the rows of the last one to `work`. Commits unless `work` throws.
- */
-export async function runTransaction<Row extends pg.QueryResultRow, Result>(
+/** Lends `work` a connection, and rolls back if it throws. */
+export async function withConnection<Result>(
   pool: pg.Pool,
-  openingStatements: string[],
-  work: (transaction: Transaction, rows: Row[]) => Promise<Result>,
+  work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   let isBroken = false;
   try {
-    // pg returns an array of results for a query with several statements.
-    const results = [
-      await client.query<Row>(openingStatements.join(';')),
-    ].flat();
-    const transaction = {query: getQueryBuilder(client), client};
-    const result = await work(transaction, results.at(-1)?.rows ?? []);
-    await client.query('COMMIT');
-    return result;
+    return await work({query: getQueryBuilder(client), client});
   } catch (error) {
     await client.query('ROLLBACK').catch(() => {
       isBroken = true;
@@ -55,4 +44,31 @@ export async function runTransaction<Row extends pg.QueryResultRow, Result>(
   } finally {
     client.release(isBroken);
   }
+}
+
+/** Sends `statements` in one message and returns the rows of the last one. */
+export async function executeStatements<Row extends pg.QueryResultRow>(
+  {client}: Transaction,
+  statements: string[],
+): Promise<Row[]> {
+  // pg returns an array of results for a query with several statements.
+  const results = [await client.query<Row>(statements.join(';'))].flat();
+  return results.at(-1)?.rows ?? [];
+}
+
+/**
+ * Sends `openingStatements`, which start with BEGIN, and passes the rows of the
+ * last one to `work`. Commits unless `work` throws.
+ */
+export function runTransaction<Row extends pg.QueryResultRow, Result>(
+  pool: pg.Pool,
+  openingStatements: string[],
+  work: (transaction: Transaction, rows: Row[]) => Promise<Result>,
+): Promise<Result> {
+  return withConnection(pool, async transaction => {
+    const rows = await executeStatements<Row>(transaction, openingStatements);
+    const result = await work(transaction, rows);
+    await transaction.client.query('COMMIT');
+    return result;
+  });
 }

@@ -27,6 +27,9 @@ export function createPool({databaseUrl, size, onError}: PoolOptions): pg.Pool {
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: 10_000,
+    // A connection keeps its prepared statements until one of these ends it.
+    idleTimeoutMillis: 300_000,
+    maxLifetimeSeconds: 3_600,
     // A query outside a transaction helper has no context and sees no rows.
     // JIT compilation takes longer than any of this server's queries.
     options: '-c role=kilau_member -c jit=off',

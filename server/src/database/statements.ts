@@ -4,7 +4,7 @@ import {createHash} from 'node:crypto';
 import type pg from 'pg';
 import type {Transaction} from './connection';
 
-type Statement<Row> = (
+export type Statement<Row> = (
   transaction: Transaction,
   ...values: unknown[]
 ) => Promise<Row[]>;
@@ -18,19 +18,7 @@ export function defineStatement<Row extends pg.QueryResultRow = never>(
     (await client.query<Row>({name, text, values})).rows;
 }
 
-/**
- * Waits for writes that were sent together, and throws the error of the first
- * that failed. The later ones report only that the transaction is aborted.
- */
-export async function waitForWrites(writes: Promise<void>[]): Promise<void> {
-  for (const result of await Promise.allSettled(writes)) {
-    if (result.status === 'rejected') {
-      throw result.reason;
-    }
-  }
-}
-
-function toColumnName(field: string): string {
+export function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
@@ -64,63 +52,4 @@ export function defineFinder<Row extends {id: string}>(
   );
   return async (transaction, ids) =>
     ids.length === 0 ? [] : selectRows(transaction, ids);
-}
-
-type RowWriter<Row> = (
-  transaction: Transaction,
-  rows: readonly Row[],
-) => Promise<void>;
-
-function defineWriter<Row>(
-  fields: readonly (keyof Row & string)[],
-  text: string,
-): RowWriter<Row> {
-  const writeRows = defineStatement(text);
-  const columns = fields.map(field => ({field, name: toColumnName(field)}));
-  function toColumnValues(row: Row) {
-    const values: Record<string, unknown> = {};
-    for (const {field, name} of columns) {
-      // An absent key is NULL, and is not parsed.
-      values[name] = row[field] ?? undefined;
-    }
-    return values;
-  }
-  return async (transaction, rows) => {
-    if (rows.length > 0) {
-      await writeRows(transaction, JSON.stringify(rows.map(toColumnValues)));
-    }
-  };
-}
-
-/** Inserts rows of the current business with one statement. */
-export function defineInsert<Row>(
-  table: string,
-  fields: readonly (keyof Row & string)[],
-): RowWriter<Row> {
-  const columns = fields.map(toColumnName).join(', ');
-  return defineWriter(
-    fields,
-    `INSERT INTO ${table} (business_id, ${columns})
-     SELECT (SELECT current_business_id()), ${columns}
-     FROM json_populate_recordset(NULL::${table}, $1)`,
-  );
-}
-
-/** Updates rows of the current business, matched by `id`, with one statement. */
-export function defineUpdate<Row extends {id: string}>(
-  table: string,
-  fields: readonly (keyof Row & string)[],
-): RowWriter<Row> {
-  const assignments = fields
-    .map(toColumnName)
-    .map(column => `${column} = source.${column}`)
-    .join(', ');
-  // The ANY condition makes the primary key drive the join.
-  return defineWriter(
-    ['id', ...fields],
-    `WITH source AS (SELECT * FROM json_populate_recordset(NULL::${table}, $1))
-     UPDATE ${table} SET ${assignments} FROM source
-     WHERE ${table}.id = source.id
-       AND ${table}.id = ANY (ARRAY(SELECT id FROM source))`,
-  );
 }

@@ -1,7 +1,7 @@
 import type {Activity} from '@kilau/domain';
 import type {Transaction} from '../../database/connection';
 import {getNextCursor, limitToPage} from '../../database/paging';
-import {defineInsert} from '../../database/statements';
+import {defineInsert, executeWrites} from '../../database/writes';
 import type {ActivityPage, ActivityQuery} from './schemas';
 
 const ACTIVITY_COLUMNS = [
@@ -19,10 +19,17 @@ const ACTIVITY_COLUMNS = [
   'businessDate',
 ] as const;
 
-export const insertActivityEntries = defineInsert<Activity>(
+export const buildActivityInsert = defineInsert<Activity>(
   'activity_entries',
   ACTIVITY_COLUMNS,
 );
+
+export async function insertActivityEntries(
+  transaction: Transaction,
+  activities: Activity[],
+): Promise<void> {
+  await executeWrites(transaction, [buildActivityInsert(activities)]);
+}
 
 export async function listActivityEntries(
   transaction: Transaction,

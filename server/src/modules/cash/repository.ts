@@ -1,10 +1,7 @@
 import type {DrawerEvent, Expense} from '@kilau/domain';
 import type {Stored} from '../../database/bookTables';
-import {
-  defineFinder,
-  defineInsert,
-  defineUpdate,
-} from '../../database/statements';
+import {defineFinder} from '../../database/statements';
+import {defineInsert, defineUpdate} from '../../database/writes';
 
 const SHARED_COLUMNS = [
   'id',
@@ -31,18 +28,18 @@ export const findDrawerEvents = defineFinder<DrawerEvent>(
   DRAWER_EVENT_COLUMNS,
 );
 
-export const insertExpenses = defineInsert<Stored<Expense>>('expenses', [
+export const buildExpenseInsert = defineInsert<Stored<Expense>>('expenses', [
   ...EXPENSE_COLUMNS,
   'storedAt',
 ]);
 
-export const updateExpenses = defineUpdate<Stored<Expense>>('expenses', [
+export const buildExpenseUpdate = defineUpdate<Stored<Expense>>('expenses', [
   'version',
   'voided',
   'storedAt',
 ]);
 
-export const insertDrawerEvents = defineInsert<Stored<DrawerEvent>>(
+export const buildDrawerEventInsert = defineInsert<Stored<DrawerEvent>>(
   'drawer_events',
   [...DRAWER_EVENT_COLUMNS, 'storedAt'],
 );

@@ -1,11 +1,13 @@
 import {normalizeSearchText, type Customer} from '@kilau/domain';
 import type {CustomerRow} from '../../database/bookTables';
 import type {Transaction} from '../../database/connection';
+import {defineFinder} from '../../database/statements';
 import {
-  defineFinder,
   defineInsert,
   defineUpdate,
-} from '../../database/statements';
+  executeWrites,
+  type Write,
+} from '../../database/writes';
 
 const MUTABLE_COLUMNS = [
   'version',
@@ -26,11 +28,11 @@ export const findCustomers = defineFinder<Customer>(
   CUSTOMER_COLUMNS,
 );
 
-const insertRows = defineInsert<CustomerRow>('customers', [
+const buildRowInsert = defineInsert<CustomerRow>('customers', [
   ...CUSTOMER_COLUMNS,
   'searchName',
 ]);
-const updateRows = defineUpdate<CustomerRow>('customers', [
+const buildRowUpdate = defineUpdate<CustomerRow>('customers', [
   ...MUTABLE_COLUMNS,
   'searchName',
 ]);
@@ -39,16 +41,17 @@ function toRow(customer: Customer): CustomerRow {
   return {...customer, searchName: normalizeSearchText(customer.name)};
 }
 
-export function insertCustomers(
-  transaction: Transaction,
-  customers: Customer[],
-): Promise<void> {
-  return insertRows(transaction, customers.map(toRow));
+export function buildCustomerInsert(customers: Customer[]): Write {
+  return buildRowInsert(customers.map(toRow));
 }
 
-export function updateCustomers(
+export function buildCustomerUpdate(customers: Customer[]): Write {
+  return buildRowUpdate(customers.map(toRow));
+}
+
+export async function insertCustomers(
   transaction: Transaction,
   customers: Customer[],
 ): Promise<void> {
-  return updateRows(transaction, customers.map(toRow));
+  await executeWrites(transaction, [buildCustomerInsert(customers)]);
 }

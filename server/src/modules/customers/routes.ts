@@ -1,8 +1,9 @@
 import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
+import {executeWrites} from '../../database/writes';
 import {ApiError} from '../../errors';
 import {customerSchema} from '../../schemas/business';
 import {idParamsSchema} from '../../schemas/common';
-import {findCustomers, updateCustomers} from './repository';
+import {buildCustomerUpdate, findCustomers} from './repository';
 
 export const customerRoutes: FastifyPluginAsyncZod = async app => {
   app.delete(
@@ -37,7 +38,7 @@ export const customerRoutes: FastifyPluginAsyncZod = async app => {
           deleted: true,
           updatedAt: new Date().toISOString(),
         };
-        await updateCustomers(transaction, [tombstone]);
+        await executeWrites(transaction, [buildCustomerUpdate([tombstone])]);
         return tombstone;
       }),
   );

@@ -6,7 +6,7 @@ import {
 } from '@kilau/domain';
 import {sql} from 'kysely';
 import type {Transaction} from '../../database/connection';
-import {defineStatement} from '../../database/statements';
+import type {Write} from '../../database/writes';
 import type {ReportQuery} from './schemas';
 
 const MEASURE_COLUMNS = [
@@ -19,15 +19,8 @@ const MEASURE_COLUMNS = [
   'outstandingAmount',
 ] as const;
 
-const addContributions = defineStatement('SELECT add_report_contributions($1)');
-
-export async function addReportContributions(
-  transaction: Transaction,
-  contributions: ReportContribution[],
-): Promise<void> {
-  if (contributions.length > 0) {
-    await addContributions(transaction, JSON.stringify(contributions));
-  }
+export function buildRollupWrite(contributions: ReportContribution[]): Write {
+  return {sql: 'SELECT add_report_contributions($1)', rows: contributions};
 }
 
 function sumRollups(

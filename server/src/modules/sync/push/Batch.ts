@@ -2,7 +2,6 @@ import {
   applyMutation,
   getMutationActivities,
   type Activity,
-  type Branch,
   type Customer,
   type DrawerEvent,
   type Expense,
@@ -13,16 +12,8 @@ import {
   type Service,
 } from '@kilau/domain';
 import type {MemberTransaction} from '../../../database/database';
+import type {StoredState} from './loadStoredState';
 import {RecordSet} from './RecordSet';
-
-export interface BatchContext {
-  business: MutationContext['business'];
-  branches: Pick<Branch, 'id' | 'timeZone'>[];
-  /** The batch's authors that are members of the business, active or not. */
-  authorIds: string[];
-  /** The batch's mutation ids that an earlier push applied. */
-  appliedIds: string[];
-}
 
 /** Applies mutations in memory and collects what has to be saved. */
 export class Batch implements MutationContext {
@@ -39,20 +30,20 @@ export class Batch implements MutationContext {
 
   constructor(
     {member, version}: MemberTransaction,
-    private readonly context: BatchContext,
+    private readonly state: StoredState,
   ) {
     this.uploader = member;
-    this.business = context.business;
-    this.services = new RecordSet(version);
-    this.customers = new RecordSet(version);
-    this.orders = new RecordSet(version);
-    this.expenses = new RecordSet(version);
-    this.drawerEvents = new RecordSet(version);
-    this.appliedIds = new Set(context.appliedIds);
+    this.business = state.business;
+    this.services = new RecordSet(state.services, version);
+    this.customers = new RecordSet(state.customers, version);
+    this.orders = new RecordSet(state.orders, version);
+    this.expenses = new RecordSet(state.expenses, version);
+    this.drawerEvents = new RecordSet(state.drawerEvents, version);
+    this.appliedIds = new Set(state.appliedIds);
   }
 
   getBranch(id: string) {
-    return this.context.branches.find(branch => branch.id === id);
+    return this.state.branches.find(branch => branch.id === id);
   }
 
   getService(id: string) {
@@ -80,7 +71,7 @@ export class Batch implements MutationContext {
     if (this.appliedIds.has(mutation.id)) {
       return null;
     }
-    if (!this.context.authorIds.includes(mutation.memberId)) {
+    if (!this.state.authorIds.includes(mutation.memberId)) {
       return 'invalid_mutation';
     }
     const result = applyMutation(mutation, this);

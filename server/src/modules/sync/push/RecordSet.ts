@@ -1,5 +1,5 @@
 import type {VersionedRecord} from '@kilau/domain';
-import type {RecordChange} from '../../orders/saveOrders';
+import type {RecordChange} from '../../orders/buildOrderWrites';
 
 /** The records of one kind that a push has loaded or changed. */
 export class RecordSet<Item extends VersionedRecord> {
@@ -7,10 +7,11 @@ export class RecordSet<Item extends VersionedRecord> {
   private readonly changedItems = new Map<string, Item>();
 
   /** `version` is the version that changed records get. */
-  constructor(private readonly version: number) {}
-
-  addStored(items: Item[]): void {
-    items.forEach(item => this.storedItems.set(item.id, item));
+  constructor(
+    storedItems: Item[],
+    private readonly version: number,
+  ) {
+    storedItems.forEach(item => this.storedItems.set(item.id, item));
   }
 
   addChanged(items: Item[]): void {

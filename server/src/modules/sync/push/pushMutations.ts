@@ -3,8 +3,9 @@ import pg from 'pg';
 import type {Database, Identity} from '../../../database/database';
 import {mutationSchema} from '../mutationSchemas';
 import type {PushResponse, PushResult} from '../schemas';
-import {loadBatch} from './loadBatch';
-import {saveBatch} from './saveBatch';
+import {Batch} from './Batch';
+import {buildBatchWrites} from './buildBatchWrites';
+import {loadStoredState} from './loadStoredState';
 
 interface PushEntry {
   id: string;
@@ -41,25 +42,29 @@ function pushInOneTransaction(
   identity: Identity,
   entries: PushEntry[],
 ): Promise<PushResponse> {
-  return database.runAsMember(identity, 'write', async transaction => {
-    const batch = await loadBatch(
-      transaction,
-      entries.flatMap(entry => entry.mutation ?? []),
-    );
-    const results = entries.map(({id, mutation}) =>
-      toResult(id, mutation ? batch.apply(mutation) : 'invalid_mutation'),
-    );
-    await saveBatch(transaction, batch);
-    return {
-      epoch: transaction.epoch,
-      results,
-      services: batch.services.getUpdated(),
-      customers: batch.customers.getAll(),
-      orders: batch.orders.getAll(),
-      expenses: batch.expenses.getAll(),
-      drawerEvents: batch.drawerEvents.getAll(),
-    };
-  });
+  const mutations = entries.flatMap(entry => entry.mutation ?? []);
+  return database.runPipelinedWrite(
+    identity,
+    transaction => loadStoredState(transaction, mutations),
+    (transaction, state) => {
+      const batch = new Batch(transaction, state);
+      const results = entries.map(({id, mutation}) =>
+        toResult(id, mutation ? batch.apply(mutation) : 'invalid_mutation'),
+      );
+      return {
+        writes: buildBatchWrites(batch),
+        result: {
+          epoch: transaction.epoch,
+          results,
+          services: batch.services.getUpdated(),
+          customers: batch.customers.getAll(),
+          orders: batch.orders.getAll(),
+          expenses: batch.expenses.getAll(),
+          drawerEvents: batch.drawerEvents.getAll(),
+        },
+      };
+    },
+  );
 }
 
 function mergeById<Item extends {id: string}>(first: Item[], second: Item[]) {

@@ -1,11 +1,13 @@
+import assert from 'node:assert';
 import {
   getMutationReferences,
-  type Customer,
+  type Branch,
   type Mutation,
+  type MutationContext,
   type MutationReferences,
-  type Service,
+  type RecordChanges,
 } from '@kilau/domain';
-import type {MemberTransaction} from '../../../database/database';
+import type {Transaction} from '../../../database/connection';
 import {
   defineStatement,
   toJsonArray,
@@ -15,26 +17,33 @@ import {findDrawerEvents, findExpenses} from '../../cash/repository';
 import {CUSTOMER_COLUMNS, findCustomers} from '../../customers/repository';
 import {findOrders} from '../../orders/repository';
 import {SERVICE_COLUMNS} from '../../services/repository';
-import {Batch, type BatchContext} from './Batch';
+
+/** The stored records that a batch of mutations concerns. */
+export interface StoredState extends RecordChanges {
+  business: MutationContext['business'];
+  branches: Pick<Branch, 'id' | 'timeZone'>[];
+  /** The batch's authors that are members of the business, active or not. */
+  authorIds: string[];
+  /** The batch's mutation ids that an earlier push applied. */
+  appliedIds: string[];
+}
 
 /** Everything that a new order needs, so that it costs one statement. */
 const selectContext = defineStatement<
-  BatchContext & {services: Service[]; customers: Customer[]}
+  Omit<StoredState, 'orders' | 'expenses' | 'drawerEvents'>
 >(`
   SELECT
-    json_build_object('employeesCanCorrectOrders', employees_can_correct_orders) AS business,
+    (SELECT json_build_object('employeesCanCorrectOrders', employees_can_correct_orders) FROM businesses) AS business,
     ${toJsonArray('SELECT id, time_zone AS "timeZone" FROM branches')} AS branches,
     to_json(ARRAY(SELECT id FROM members WHERE id = ANY ($1))) AS "authorIds",
     to_json(ARRAY(SELECT id FROM applied_mutations WHERE id = ANY ($2))) AS "appliedIds",
     ${toJsonArray(`SELECT ${toSelectList(SERVICE_COLUMNS)} FROM services WHERE id = ANY ($3)`)} AS services,
-    ${toJsonArray(`SELECT ${toSelectList(CUSTOMER_COLUMNS)} FROM customers WHERE id = ANY ($4)`)} AS customers
-  FROM businesses`);
+    ${toJsonArray(`SELECT ${toSelectList(CUSTOMER_COLUMNS)} FROM customers WHERE id = ANY ($4)`)} AS customers`);
 
-/** Loads the records that `mutations` read. */
-export async function loadBatch(
-  transaction: MemberTransaction,
+export async function loadStoredState(
+  transaction: Transaction,
   mutations: Mutation[],
-): Promise<Batch> {
+): Promise<StoredState> {
   const references = mutations.map(getMutationReferences);
   const getIds = (kind: keyof MutationReferences) => [
     ...new Set(references.flatMap(reference => reference[kind])),
@@ -50,37 +59,31 @@ export async function loadBatch(
     findOrders(transaction, getIds('orderIds')),
     findExpenses(transaction, getIds('expenseIds')),
   ]);
-  if (!context) {
-    throw new Error(
-      `Business ${transaction.member.businessId} is not visible.`,
-    );
-  }
-
-  const batch = new Batch(transaction, context);
-  batch.services.addStored(context.services);
-  batch.customers.addStored(context.customers);
-  batch.orders.addStored(orders);
-  batch.expenses.addStored(expenses);
-  if (context.appliedIds.length > 0) {
-    await loadCreatedRecords(transaction, batch, context.appliedIds);
-  }
-  return batch;
+  assert(context, 'A SELECT without FROM returns one row.');
+  return addCreatedRecords(transaction, {
+    ...context,
+    orders,
+    expenses,
+    drawerEvents: [],
+  });
 }
 
 /** A phone that resends a creation lost the response that held the record. */
-async function loadCreatedRecords(
-  transaction: MemberTransaction,
-  batch: Batch,
-  ids: string[],
-): Promise<void> {
+async function addCreatedRecords(
+  transaction: Transaction,
+  state: StoredState,
+): Promise<StoredState> {
   const [customers, orders, expenses, drawerEvents] = await Promise.all([
-    findCustomers(transaction, ids),
-    findOrders(transaction, ids),
-    findExpenses(transaction, ids),
-    findDrawerEvents(transaction, ids),
+    findCustomers(transaction, state.appliedIds),
+    findOrders(transaction, state.appliedIds),
+    findExpenses(transaction, state.appliedIds),
+    findDrawerEvents(transaction, state.appliedIds),
   ]);
-  batch.customers.addStored(customers);
-  batch.orders.addStored(orders);
-  batch.expenses.addStored(expenses);
-  batch.drawerEvents.addStored(drawerEvents);
+  return {
+    ...state,
+    customers: [...state.customers, ...customers],
+    orders: [...state.orders, ...orders],
+    expenses: [...state.expenses, ...expenses],
+    drawerEvents,
+  };
 }

@@ -4,12 +4,7 @@ import type {
   OrderListName,
   OrderRow,
 } from '../../database/bookTables';
-import type {Transaction} from '../../database/connection';
-import {
-  defineInsert,
-  defineUpdate,
-  waitForWrites,
-} from '../../database/statements';
+import {defineInsert, defineUpdate, type Write} from '../../database/writes';
 import {MUTABLE_ORDER_COLUMNS, ORDER_COLUMNS, ORDER_LISTS} from './columns';
 
 export interface RecordChange<Item> {
@@ -18,7 +13,7 @@ export interface RecordChange<Item> {
   current: Item;
 }
 
-const insertOrders = defineInsert<OrderRow>('orders', [
+const buildOrderInsert = defineInsert<OrderRow>('orders', [
   ...ORDER_COLUMNS,
   'discountType',
   'discountValue',
@@ -28,7 +23,7 @@ const insertOrders = defineInsert<OrderRow>('orders', [
   'storedAt',
 ]);
 
-const updateOrders = defineUpdate<OrderRow>('orders', [
+const buildOrderUpdate = defineUpdate<OrderRow>('orders', [
   ...MUTABLE_ORDER_COLUMNS,
   'isSettled',
   'storedAt',
@@ -38,13 +33,13 @@ const updateOrders = defineUpdate<OrderRow>('orders', [
 function defineListAppend<Name extends OrderListName>(name: Name) {
   type Item = Order[Name][number];
   const {table, columns} = ORDER_LISTS[name];
-  const insertItems = defineInsert<OrderChildRow<Item>>(table, [
+  const buildItemInsert = defineInsert<OrderChildRow<Item>>(table, [
     ...columns,
     'branchId',
     'orderId',
     'listIndex',
   ]);
-  return (transaction: Transaction, changes: RecordChange<Order>[]) => {
+  return (changes: RecordChange<Order>[]) => {
     const rows = changes.flatMap(({previous, current}) => {
       const items: Item[] = current[name];
       const storedCount = previous?.[name].length ?? 0;
@@ -55,11 +50,10 @@ function defineListAppend<Name extends OrderListName>(name: Name) {
         ...item,
       }));
     });
-    return insertItems(transaction, rows);
+    return buildItemInsert(rows);
   };
 }
 
-// In this sequence because a reversal references its payment.
 const LIST_APPENDS = (
   ['lines', 'payments', 'reversals', 'refunds', 'statusEvents'] as const
 ).map(defineListAppend);
@@ -76,20 +70,18 @@ function toRow(order: Order, storedAt: string): OrderRow {
   };
 }
 
-/** Starts one statement for each table that has new or changed rows. */
-export async function saveOrders(
-  transaction: Transaction,
+export function buildOrderWrites(
   changes: RecordChange<Order>[],
   storedAt: string,
-): Promise<void> {
+): Write[] {
   const newRows: OrderRow[] = [];
   const changedRows: OrderRow[] = [];
   for (const {previous, current} of changes) {
     (previous ? changedRows : newRows).push(toRow(current, storedAt));
   }
-  await waitForWrites([
-    insertOrders(transaction, newRows),
-    updateOrders(transaction, changedRows),
-    ...LIST_APPENDS.map(appendItems => appendItems(transaction, changes)),
-  ]);
+  return [
+    buildOrderInsert(newRows),
+    buildOrderUpdate(changedRows),
+    ...LIST_APPENDS.map(buildAppend => buildAppend(changes)),
+  ];
 }
