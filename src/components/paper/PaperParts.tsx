@@ -30,7 +30,7 @@ export function PaperMark({mark}: {mark: string | undefined}) {
         variant="title"
         weight="extrabold"
         color="dangerText"
-        style={tw`tracking-widest`}>
+        style={tw`tracking-[2px]`}>
         {mark}
       </Text>
     </View>

@@ -58,7 +58,9 @@ export class PaperWriter {
   }
 
   writeQrCode(content: string): void {
+    // A scanner needs a blank margin above the code.
     this.encoder
+      .newline()
       .align('center')
       .qrcode(toPrintableText(content), {model: 2, size: 5, errorlevel: 'm'})
       .align('left');

@@ -22,10 +22,10 @@ export function buildReceipt(
   const {order, business, branch, customer} = source;
   const locale = getPaperLocale(source);
   const {t, format} = locale;
-  const contact = joinPresent(
-    customer?.phone && formatPhoneNumber(customer.phone),
-    customer?.address,
-  );
+  const contactLines = [
+    customer?.phone ? formatPhoneNumber(customer.phone) : '',
+    customer?.address ?? '',
+  ].filter(Boolean);
 
   return {
     title: business.name,
@@ -47,7 +47,7 @@ export function buildReceipt(
         ...buildField(
           t('receipt.paper.customer'),
           customer?.name,
-          contact ? [contact] : [],
+          contactLines,
         ),
         ...buildField(
           t('receipt.paper.received'),
