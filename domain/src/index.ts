@@ -20,6 +20,7 @@ export * from './orders/payments';
 export * from './orders/permissions';
 export * from './orders/status';
 export * from './report';
+export * from './text/amountTyping';
 export * from './text/compare';
 export * from './text/numbers';
 export * from './text/phone';

@@ -1,4 +1,4 @@
-import {getCashSuggestions} from '@kilau/domain';
+import {getCashSuggestions, groupTypedAmount} from '@kilau/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -45,7 +45,9 @@ export function TenderInput({tender}: {tender: Tender}) {
         prefix={t('common.currencySymbol')}
         value={tender.text}
         error={isErrorShown ? getValidationMessage(tender.error) : undefined}
-        onChangeText={tender.setText}
+        onChangeText={text =>
+          tender.setText(groupTypedAmount(tender.text, text, format.language))
+        }
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
       />

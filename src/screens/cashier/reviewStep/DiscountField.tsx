@@ -1,8 +1,12 @@
-import {validateDiscount, type DiscountType} from '@kilau/domain';
+import {
+  groupTypedAmount,
+  validateDiscount,
+  type DiscountType,
+} from '@kilau/domain';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {FieldFrame, Input, Row, SegmentedControl} from '../../../components';
-import {useTheme} from '../../../context';
+import {useFormat, useTheme} from '../../../context';
 import {useValidationMessage} from '../../../i18n/useValidationMessage';
 import {useCashier} from '../CashierContext';
 import {parseDiscountValue} from '../useDraftTotals';
@@ -10,6 +14,7 @@ import {parseDiscountValue} from '../useDraftTotals';
 export function DiscountField() {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const {language} = useFormat();
   const getValidationMessage = useValidationMessage();
   const {form} = useCashier();
   const typeField = useController({
@@ -29,6 +34,14 @@ export function DiscountField() {
         ),
     },
   });
+
+  function handleChangeText(text: string) {
+    field.onChange(
+      typeField.value === 'amount'
+        ? groupTypedAmount(field.value, text, language)
+        : text,
+    );
+  }
 
   async function handleTypeChange(type: DiscountType) {
     typeField.onChange(type);
@@ -56,7 +69,7 @@ export function DiscountField() {
           selectTextOnFocus
           value={field.value}
           error={fieldState.error?.message}
-          onChangeText={field.onChange}
+          onChangeText={handleChangeText}
           onBlur={field.onBlur}
           style={tw`flex-1`}
         />

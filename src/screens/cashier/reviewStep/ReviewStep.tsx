@@ -55,7 +55,6 @@ export function ReviewStep() {
           title={t('cashier.review.pay', {
             amount: format.rupiah(pricedOrder.total),
           })}
-          trailingIcon="arrow-right"
           disabled={isOverLimit}
           onPress={handlePay}
           style={tw`flex-1`}
