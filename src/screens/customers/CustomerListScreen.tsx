@@ -18,15 +18,15 @@ import {
 import {useTheme} from '../../context';
 import type {TabScreenProps} from '../../navigation/types';
 import {selectCustomers} from '../../store/customers/selectors';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {syncRequested} from '../../store/sync/slice';
+import {useAppSelector} from '../../store/hooks';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {CustomerRow} from './CustomerRow';
 import {useSetArchived} from './useSetArchived';
 
 export function CustomerListScreen({navigation}: TabScreenProps<'Customers'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const setArchived = useSetArchived();
   const [searchText, setSearchText] = useState('');
   const [isArchived, setIsArchived] = useState(false);
@@ -125,7 +125,7 @@ export function CustomerListScreen({navigation}: TabScreenProps<'Customers'>) {
       <List
         data={customers}
         keyExtractor={customer => customer.id}
-        onRefresh={() => dispatch(syncRequested())}
+        onRefresh={syncNow}
         ListEmptyComponent={renderEmptyState()}
         renderItem={({item, index}) => (
           <ListGroupItem

@@ -17,10 +17,10 @@ import {
   selectDrawerShifts,
   selectOpenShift,
 } from '../../store/drawer/selectors';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectIsOwner} from '../../store/session/selectors';
 import {selectLastSyncedAt} from '../../store/sync/selectors';
-import {syncRequested} from '../../store/sync/slice';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {CashSheet} from './CashSheet';
 import {ClosedShiftRow} from './ClosedShiftRow';
 import {OpenShift} from './OpenShift';
@@ -28,7 +28,7 @@ import {OpenShift} from './OpenShift';
 export function DrawerScreen({navigation}: ScreenProps<'Drawer'>) {
   const {t} = useTranslation();
   const {today} = useFormat();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const branch = useAppSelector(selectCurrentBranch);
   const isOwner = useAppSelector(selectIsOwner);
   const shifts = useAppSelector(selectDrawerShifts);
@@ -58,7 +58,7 @@ export function DrawerScreen({navigation}: ScreenProps<'Drawer'>) {
     <Screen
       title={t('drawer.title')}
       subtitle={branch.name}
-      onRefresh={() => dispatch(syncRequested())}
+      onRefresh={syncNow}
       footer={
         openShift ? (
           <Button

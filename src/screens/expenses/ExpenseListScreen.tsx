@@ -19,10 +19,10 @@ import {useFormat, useTheme} from '../../context';
 import type {ScreenProps} from '../../navigation/types';
 import {selectCurrentBranch} from '../../store/business/selectors';
 import {selectExpenses} from '../../store/cash/selectors';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectIsOwner} from '../../store/session/selectors';
 import {selectLastSyncedAt} from '../../store/sync/selectors';
-import {syncRequested} from '../../store/sync/slice';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {ExpenseRow} from './ExpenseRow';
 import {VoidExpenseSheet} from './VoidExpenseSheet';
 
@@ -55,7 +55,7 @@ export function ExpenseListScreen({navigation}: ScreenProps<'ExpenseList'>) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {today} = useFormat();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const branch = useAppSelector(selectCurrentBranch);
   const isOwner = useAppSelector(selectIsOwner);
   const isDownloading = useAppSelector(selectLastSyncedAt) === null;
@@ -102,7 +102,7 @@ export function ExpenseListScreen({navigation}: ScreenProps<'ExpenseList'>) {
       <List
         data={expenses}
         keyExtractor={expense => expense.id}
-        onRefresh={() => dispatch(syncRequested())}
+        onRefresh={syncNow}
         ListHeaderComponent={hasExpenses ? totals : null}
         ListFooterComponent={hasExpenses && isOwner ? ownerHint : null}
         ListEmptyComponent={
