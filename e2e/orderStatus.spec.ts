@@ -65,6 +65,22 @@ test.describe('handover', () => {
       .toMatchObject({status: 'delivered', collectorName: 'Pak Joko'});
   });
 
+  test('closes when another phone voids the order', async ({
+    shop,
+    phone,
+    page,
+  }) => {
+    const order = await shop.addOrder({status: 'done'});
+    await phone.open(shop.owner);
+    await openOrder(phone);
+    await page.getByRole('button', {name: 'Hand over'}).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await shop.push('order.void', {orderId: order.id, reason: 'Entered twice'});
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
   test('a received order can be handed over directly', async ({
     shop,
     phone,

@@ -30,7 +30,9 @@ export function CustomerCard({
         style={tw`flex-1 flex-row items-center gap-3 py-3.5 pl-4 pr-2`}>
         <Avatar name={name} />
         <View style={tw`flex-1`}>
-          <Text variant="subtitle">{name}</Text>
+          <Text variant="subtitle" numberOfLines={3}>
+            {name}
+          </Text>
           <Text variant="caption" color="secondaryText">
             {customer?.phone
               ? formatPhoneNumber(customer.phone)

@@ -1,5 +1,5 @@
 import {createTestId} from '@kilau/domain/testing';
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {
   createTestEnvironment,
@@ -7,8 +7,9 @@ import {
   renderApp,
 } from '../../../../dev/testing/renderApp';
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+async function pressButton(name: string) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
 }
 
 async function openOrder() {
@@ -71,9 +72,6 @@ it('opens an SMS in the syntax of the operating system', async () => {
 
   await pressButton('Send by SMS');
 
-  await waitFor(() =>
-    expect(screen.queryByText('No message opened yet')).toBeNull(),
-  );
   expect(adapters.linkOpener.openedUrls[0]).toContain(
     Platform.select({
       android: 'sms:+6281255500142?body=Hi',

@@ -15,7 +15,7 @@ import {useMemberName} from '../shared/hooks';
 
 function EventCaption({event}: {event: StatusEvent}) {
   const format = useFormat();
-  const memberName = useMemberName(event.changedBy);
+  const [firstName] = useMemberName(event.changedBy).trim().split(' ');
   const date = getBusinessDate(event.changedAt, format.timeZone);
   const time = format.time(event.changedAt);
   return (
@@ -30,7 +30,7 @@ function EventCaption({event}: {event: StatusEvent}) {
         color="secondaryText"
         align="center"
         numberOfLines={1}>
-        {memberName}
+        {firstName}
       </Text>
     </>
   );
