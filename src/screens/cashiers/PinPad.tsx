@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Keypad, Text, type KeypadKey} from '../../components';
@@ -9,9 +9,11 @@ import {PIN_LENGTH} from '../../store/cashiers/pin';
 interface PinPadProps {
   /** Resolves to the error to show under the dots, if any. The pad then clears. */
   onComplete: (pin: string) => Promise<string | undefined>;
+  /** The prompt, shown above the dots. */
+  children?: ReactNode;
 }
 
-export function PinPad({onComplete}: PinPadProps) {
+export function PinPad({onComplete, children}: PinPadProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const getErrorMessage = useErrorMessage();
@@ -40,34 +42,37 @@ export function PinPad({onComplete}: PinPadProps) {
   }
 
   return (
-    <View style={tw`gap-2`}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('cashiers.digitsEntered', {
-          entered: digitCount,
-          total: PIN_LENGTH,
-        })}
-        style={tw`flex-row justify-center gap-4 py-2`}>
-        {Array.from({length: PIN_LENGTH}, (_, index) => (
-          <View
-            key={index}
-            style={tw.style(
-              'h-4 w-4 rounded-full border-2',
-              errorMessage ? 'border-dangerText' : 'border-primaryText',
-              index < digitCount && 'bg-primaryText',
-            )}
-          />
-        ))}
+    <View style={tw`grow gap-2`}>
+      <View style={tw`grow justify-center gap-2`}>
+        {children}
+        <View
+          accessible
+          role="img"
+          aria-label={t('cashiers.digitsEntered', {
+            entered: digitCount,
+            total: PIN_LENGTH,
+          })}
+          style={tw`flex-row justify-center gap-4 py-2`}>
+          {Array.from({length: PIN_LENGTH}, (_, index) => (
+            <View
+              key={index}
+              style={tw.style(
+                'h-4 w-4 rounded-full border-2',
+                errorMessage ? 'border-dangerText' : 'border-primaryText',
+                index < digitCount && 'bg-primaryText',
+              )}
+            />
+          ))}
+        </View>
+        <Text
+          aria-live="assertive"
+          variant="label"
+          color="dangerText"
+          align="center"
+          style={tw`min-h-5`}>
+          {errorMessage}
+        </Text>
       </View>
-      <Text
-        aria-live="assertive"
-        variant="label"
-        color="dangerText"
-        align="center"
-        style={tw`min-h-5`}>
-        {errorMessage}
-      </Text>
       <Keypad extraKey={null} onKeyPress={handleKeyPress} />
     </View>
   );

@@ -67,20 +67,21 @@ export function SetPinScreen({navigation}: ScreenProps<'SetPin'>) {
       title={t(isChange ? 'cashiers.changePin' : 'cashiers.setPin')}
       subtitle={displayName}
       surface="card">
-      <View style={tw`grow items-center justify-center gap-2`}>
-        <Avatar name={displayName} size={64} />
-        <Text
-          role="heading"
-          aria-live="polite"
-          variant="heading"
-          align="center">
-          {t(`cashiers.step.${step}`, {digitCount: PIN_LENGTH})}
-        </Text>
-        <Text variant="detail" color="secondaryText" align="center">
-          {t('cashiers.pinHint')}
-        </Text>
-      </View>
-      <PinPad onComplete={handlers[step]} />
+      <PinPad onComplete={handlers[step]}>
+        <View style={tw`items-center gap-2 pb-3`}>
+          <Avatar name={displayName} size={64} />
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="heading"
+            align="center">
+            {t(`cashiers.step.${step}`, {digitCount: PIN_LENGTH})}
+          </Text>
+          <Text variant="detail" color="secondaryText" align="center">
+            {t('cashiers.pinHint')}
+          </Text>
+        </View>
+      </PinPad>
     </Screen>
   );
 }

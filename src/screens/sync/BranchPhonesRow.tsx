@@ -1,4 +1,4 @@
-import {HOUR_MILLISECONDS, type Branch} from '@kilau/domain';
+import {DAY_MILLISECONDS, HOUR_MILLISECONDS, type Branch} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Icon, Row, Text} from '../../components';
@@ -12,6 +12,9 @@ type DeviceSync = ApiResponse<'get', '/devices'>['devices'][number];
 
 /** The first phone's order numbers have no letter, and the second's have `B`. */
 const FIRST_DEVICE_CODE = 'A';
+
+/** A phone that is this far behind the branch's latest has been replaced. */
+const RETIRED_AFTER_MILLISECONDS = 30 * DAY_MILLISECONDS;
 
 /**
  * Each phone has its own state: the owner's phone also syncs the branch that it
@@ -57,6 +60,11 @@ interface BranchPhonesRowProps {
 export function BranchPhonesRow({branch, devices}: BranchPhonesRowProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
+  const getSyncTime = (device: DeviceSync) => Date.parse(device.lastSyncedAt);
+  const latestSyncTime = Math.max(...devices.map(getSyncTime));
+  const devicesInUse = devices.filter(
+    device => latestSyncTime - getSyncTime(device) < RETIRED_AFTER_MILLISECONDS,
+  );
   return (
     <View style={tw`gap-2 px-4 py-3`}>
       <Text variant="subtitle" numberOfLines={2}>
@@ -67,7 +75,7 @@ export function BranchPhonesRow({branch, devices}: BranchPhonesRowProps) {
           {t('sync.phones.never')}
         </Text>
       )}
-      {devices.map(device => (
+      {devicesInUse.map(device => (
         <PhoneRow key={device.deviceCode} device={device} />
       ))}
     </View>

@@ -67,6 +67,7 @@ export function DiscardRecordSheet({
         <AmountRow
           variant="total"
           label={t('sync.discard.amount')}
+          detail={count > 1 ? t('sync.discard.amountHint') : undefined}
           value={format.rupiah(amount)}
           valueColor="dangerText"
         />

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListGroup, Section} from '../../components';
+import {ListGroup, Section, Text} from '../../components';
 import {useTheme} from '../../context';
+import {useAppSelector} from '../../store/hooks';
+import {selectFailedCount} from '../../store/outbox/selectors';
 import {RecordSummary} from './RecordSummary';
 import {usePagedEntries} from './usePagedEntries';
 
@@ -9,6 +11,7 @@ export function PendingRecords() {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const {entries, showMoreButton} = usePagedEntries('pending');
+  const hasFailures = useAppSelector(selectFailedCount) > 0;
   if (entries.length === 0) {
     return null;
   }
@@ -22,6 +25,11 @@ export function PendingRecords() {
         ))}
       </ListGroup>
       {showMoreButton}
+      {hasFailures && (
+        <Text variant="caption" color="secondaryText">
+          {t('sync.waitsForFailed')}
+        </Text>
+      )}
     </Section>
   );
 }

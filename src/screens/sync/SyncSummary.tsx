@@ -22,6 +22,7 @@ const APPEARANCE = {
   offline: {icon: 'cloud-off-outline', tone: 'warning'},
   unreachable: {icon: 'cloud-off-outline', tone: 'warning'},
   pending: {icon: 'cloud-upload-outline', tone: 'primary'},
+  sending: {icon: 'cloud-upload-outline', tone: 'primary'},
   synced: {icon: 'cloud-check-outline', tone: 'success'},
 } as const;
 
@@ -54,7 +55,7 @@ export function SyncSummary() {
   const {tw} = useTheme();
   const format = useFormat();
   const getErrorMessage = useErrorMessage();
-  const status = useAppSelector(selectSyncStatus);
+  const syncStatus = useAppSelector(selectSyncStatus);
   const isOnline = useAppSelector(selectIsOnline);
   const errorCode = useAppSelector(selectSyncErrorCode);
   const progress = useAppSelector(selectSyncProgress);
@@ -62,22 +63,20 @@ export function SyncSummary() {
   const pendingCount = useAppSelector(selectPendingCount);
   const failedCount = useAppSelector(selectFailedCount);
 
-  const hint = isOnline
-    ? errorCode && getErrorMessage(errorCode)
-    : t('sync.offlineHint');
-  const isSending = status === 'pending' && progress !== null;
+  // While records are being sent, the previous attempt's error is out of date.
+  const status = progress ? 'sending' : syncStatus;
+  const errorMessage = errorCode && !progress && getErrorMessage(errorCode);
+  const hint = isOnline ? errorMessage : t('sync.offlineHint');
 
   return (
     <Card>
       <Row style={tw`gap-3`}>
         <IconTile {...APPEARANCE[status]} size={48} round />
         <View aria-live="polite" style={tw`flex-1`}>
-          <Text variant="title">
-            {t(`sync.status.${isSending ? 'sending' : status}`)}
-          </Text>
+          <Text variant="title">{t(`sync.status.${status}`)}</Text>
           <Text variant="caption" color="secondaryText">
             {lastSyncedAt
-              ? t('navigation.lastSynced', {
+              ? t('sync.lastSynced', {
                   time: format.dateTime(lastSyncedAt),
                 })
               : t('navigation.notSynced')}

@@ -12,6 +12,7 @@ import {selectMemberById} from '../../store/business/selectors';
 import {selectCustomerById} from '../../store/customers/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectOrderById} from '../../store/orders/selectors';
+import {selectOutboxEntries} from '../../store/outbox/selectors';
 import type {RootState} from '../../store/types';
 
 const ICONS: Record<MutationType, IconName> = {
@@ -39,6 +40,14 @@ function joinParts(parts: (string | undefined)[]) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** An order that was refused is in the outbox, but not always among the records. */
+function selectUnsentOrder(state: RootState, orderId: string) {
+  const creation = selectOutboxEntries(state).find(
+    ({mutation}) => mutation.id === orderId,
+  )?.mutation;
+  return creation?.type === 'order.create' ? creation.payload : undefined;
+}
+
 /** Names the customer and order that `mutation` concerns, as far as they are loaded. */
 function selectSubject(state: RootState, mutation: Mutation): string {
   if (mutation.type === 'customer.create') {
@@ -47,11 +56,9 @@ function selectSubject(state: RootState, mutation: Mutation): string {
   if (mutation.type === 'customer.update') {
     return selectCustomerById(state, mutation.payload.customerId)?.name ?? '';
   }
-  const [orderId = ''] = getMutationReferences(mutation).orderIds;
+  const [orderId = mutation.id] = getMutationReferences(mutation).orderIds;
   const order =
-    mutation.type === 'order.create'
-      ? mutation.payload
-      : selectOrderById(state, orderId);
+    selectOrderById(state, orderId) ?? selectUnsentOrder(state, orderId);
   if (!order) {
     return 'note' in mutation.payload ? mutation.payload.note : '';
   }

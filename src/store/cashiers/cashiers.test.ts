@@ -156,6 +156,17 @@ describe('an owner', () => {
     );
   });
 
+  it('hands the counter to a cashier offline', async () => {
+    const {phone, shop, ayuId} = await openSharedPhone();
+    await phone.dispatch(signOut());
+    await phone.signIn(shop.owner);
+    await phone.setOnline(false);
+
+    await phone.dispatch(switchCashier(ayuId, AYU_PIN));
+
+    expect(phone.select(selectSessionStatus)).toBe('member');
+  });
+
   it('is signed out when a cashier takes over', async () => {
     const {phone, shop, ayuId} = await openSharedPhone();
     await phone.dispatch(signOut());

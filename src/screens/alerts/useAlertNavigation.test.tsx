@@ -1,0 +1,40 @@
+import {act, screen} from '@testing-library/react-native';
+import {createTestEnvironment, renderApp} from '../../../dev/testing/renderApp';
+import {navigationRef} from '../../navigation/navigationRef';
+
+async function createShownAlert(kind: 'due' | 'unsent') {
+  const environment = await createTestEnvironment();
+  const {notifications} = environment.adapters;
+  await notifications.schedule({
+    id: 'shown',
+    title: '',
+    body: '',
+    channelName: '',
+    fireAt: 0,
+    data: {kind},
+  });
+  return {...environment, pressAlert: () => notifications.press('shown')};
+}
+
+it('opens the orders due today when their alert starts the app', async () => {
+  const {adapters, shop, pressAlert} = await createShownAlert('due');
+  pressAlert();
+
+  await renderApp(adapters, shop.owner);
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Orders',
+    params: {filter: {attention: 'dueToday'}},
+  });
+});
+
+it('opens the Sync screen from the alert for unsent records', async () => {
+  const {adapters, shop, pressAlert} = await createShownAlert('unsent');
+  await renderApp(adapters, shop.owner);
+
+  await act(async () => pressAlert());
+
+  expect(
+    await screen.findByRole('button', {name: 'Sync now'}),
+  ).toBeOnTheScreen();
+});
