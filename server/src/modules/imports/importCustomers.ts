@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import {normalizeSearchText, type CustomerFields} from '@kilau/domain';
-import {sql} from 'kysely';
 import {splitIntoBatches} from '../../database/batches';
 import type {MemberTransaction} from '../../database/database';
 import {insertCustomers} from '../customers/repository';
@@ -25,19 +24,7 @@ export async function importCustomers(
   table: ParsedTable<ImportedCustomer>,
   isDryRun: boolean,
 ) {
-  const phones = table.rows.flatMap(row => row.fields.phone ?? []);
-  const existingCustomers = await transaction.query
-    .selectFrom('customers')
-    .select(['name', 'phone', 'address'])
-    .where('businessId', '=', transaction.member.businessId)
-    .where('deleted', '=', false)
-    .where(sql<boolean>`(phone IS NULL OR phone = ANY(${phones}))`)
-    .execute();
-  const existingIdentities = new Set(
-    existingCustomers.map(
-      customer => customer.phone ?? getCustomerKey(customer),
-    ),
-  );
+  const existingIdentities = await loadIdentities(transaction);
   const {newRecords, result} = planImport(table, getCustomerKey, customer =>
     existingIdentities.has(customer.phone ?? getCustomerKey(customer)),
   );
@@ -45,6 +32,30 @@ export async function importCustomers(
     await saveCustomers(transaction, newRecords);
   }
   return result;
+}
+
+/**
+ * The phone number, or else the key, of every saved customer. Matching 20,000
+ * numbers in SQL is quadratic, because no index covers the phone column.
+ */
+async function loadIdentities({
+  query,
+}: MemberTransaction): Promise<Set<string>> {
+  const customers = query.selectFrom('customers').where('deleted', '=', false);
+  const {phones} = await customers
+    .select(({fn}) =>
+      fn.agg<string[] | null>('json_agg', ['phone']).as('phones'),
+    )
+    .where('phone', 'is not', null)
+    .executeTakeFirstOrThrow();
+  const customersWithoutPhone = await customers
+    .select(['name', 'phone', 'address'])
+    .where('phone', 'is', null)
+    .execute();
+  return new Set([
+    ...(phones ?? []),
+    ...customersWithoutPhone.map(getCustomerKey),
+  ]);
 }
 
 async function saveCustomers(
