@@ -208,6 +208,9 @@ dd,
   background: var(--success-surface);
   color: var(--success);
 }
+.actions {
+  flex-wrap: wrap;
+}
 .button {
   display: flex;
   flex: 1;
@@ -215,7 +218,7 @@ dd,
   align-items: center;
   gap: 8px;
   min-height: 48px;
-  padding: 0 12px;
+  padding: 0 4px;
   border-radius: 14px;
   background: var(--primary-surface);
   color: var(--primary-text);

@@ -6,9 +6,14 @@ import {
 import type {TFunction} from 'i18next';
 import type {Formatter} from '../../utils/formatter';
 
+type DescribedFields = Pick<
+  ActivityEntry,
+  'kind' | 'amount' | 'referenceAmount' | 'subject' | 'orderNumber'
+>;
+
 /** An entry's headline and its second line, in the owner's words. */
 export function describeActivity(
-  entry: ActivityEntry,
+  entry: DescribedFields,
   t: TFunction,
   format: Formatter,
 ) {
@@ -35,13 +40,17 @@ export function describeActivity(
   }
   return {
     title: t(`activity.headline.${kind}`, values),
-    detail: [describeSubject(entry, t), orderNumber]
+    detail: [
+      entry.referenceAmount !== null && t('activity.amountChange', values),
+      describeSubject(entry, t),
+      orderNumber,
+    ]
       .filter(Boolean)
       .join(' · '),
   };
 }
 
-function describeSubject({kind, subject}: ActivityEntry, t: TFunction) {
+function describeSubject({kind, subject}: DescribedFields, t: TFunction) {
   switch (kind) {
     case 'priceChanged':
       return subject;

@@ -10,6 +10,7 @@ import {
   PROGRESS_STATUSES,
   type Language,
   type OrderStatus,
+  type Unit,
 } from '@kilau/domain';
 import {formatLongDate, formatShortDate} from './formatDate';
 import type {TrackedLine, TrackedOrder} from './repository';
@@ -40,7 +41,8 @@ export function createOrderView(order: TrackedOrder) {
     steps: getSteps(order),
     lines: order.lines.map(line => ({
       name: line.serviceName,
-      calculation: describeCalculation(line, language),
+      calculation: `${formatMeasure(line.quantity, line.unit, language)} × ${formatRupiah(line.unitPrice, language)}`,
+      measurement: describeMeasurement(line, language),
       amount: formatRupiah(line.lineTotal, language),
     })),
     totals: getTotals(order),
@@ -87,18 +89,21 @@ function getSteps(order: TrackedOrder) {
   });
 }
 
-function describeCalculation(line: TrackedLine, language: Language): string {
+function formatMeasure(quantity: number, unit: Unit, language: Language) {
+  return formatQuantity(quantity, language) + UNIT_SUFFIXES[unit];
+}
+
+/** What was measured, where it differs from the billed quantity. */
+function describeMeasurement(line: TrackedLine, language: Language) {
   const {dimensions, measuredQuantity} = line;
-  const format = (quantity: number) => formatQuantity(quantity, language);
-  const suffix = UNIT_SUFFIXES[line.unit];
-  const calculation = `${format(line.quantity)}${suffix} × ${formatRupiah(line.unitPrice, language)}`;
   if (measuredQuantity) {
-    const weight = format(measuredQuantity) + suffix;
-    return `${calculation} (${TRACKING_TEXT[language].describeMinimum(weight)})`;
+    const weight = formatMeasure(measuredQuantity, line.unit, language);
+    return TRACKING_TEXT[language].describeMinimum(weight);
   }
-  return dimensions
-    ? `${calculation} (${format(dimensions.length)} × ${format(dimensions.width)} m)`
-    : calculation;
+  return (
+    dimensions &&
+    `${formatQuantity(dimensions.length, language)} m × ${formatQuantity(dimensions.width, language)} m`
+  );
 }
 
 function getTotals(order: TrackedOrder) {

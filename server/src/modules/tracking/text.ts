@@ -31,7 +31,7 @@ const ENGLISH = {
   paid: 'Paid',
   balance: 'Left to pay',
   call: 'Call',
-  describeMinimum: (weight: string) => `minimum; weighed ${weight}`,
+  describeMinimum: (weight: string) => `Weighed ${weight}; minimum applies`,
   correctionNotice:
     'The shop corrected this order. These are its current details.',
   retry: 'Check again',
@@ -91,7 +91,7 @@ const INDONESIAN: TrackingText = {
   paid: 'Dibayar',
   balance: 'Sisa tagihan',
   call: 'Telepon',
-  describeMinimum: weight => `minimal; timbangan ${weight}`,
+  describeMinimum: weight => `Berat ${weight}, kena minimum`,
   correctionNotice:
     'Nota ini sudah dikoreksi oleh toko. Berikut rincian terbarunya.',
   retry: 'Cek lagi',

@@ -22,7 +22,8 @@ import {selectUnsentCount} from '../../../store/outbox/selectors';
 import {selectIsOnline} from '../../../store/sync/selectors';
 import {EXPORT_KINDS, isDatedKind, KIND_ICONS} from '../kinds';
 import {OfflineNotice} from '../OfflineNotice';
-import {getPresetRanges, RangeFields} from './RangeFields';
+import {getPresetRanges} from './presetRanges';
+import {RangeFields} from './RangeFields';
 import {useExport, type ExportOptions, type FileFormat} from './useExport';
 
 const FILE_FORMATS: FileFormat[] = ['xlsx', 'csv'];

@@ -1,4 +1,3 @@
-import {addDays} from '@kilau/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,23 +8,7 @@ import {
   type DateRange,
 } from '../../../components';
 import {useFormat} from '../../../context';
-
-const PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
-
-export function getPresetRanges(
-  today: string,
-): Record<(typeof PRESETS)[number], DateRange> {
-  const monthStart = `${today.slice(0, 7)}-01`;
-  const yearStart = `${today.slice(0, 4)}-01-01`;
-  const lastMonthEnd = addDays(monthStart, -1);
-  const lastYearEnd = addDays(yearStart, -1);
-  return {
-    thisMonth: {from: monthStart, to: today},
-    lastMonth: {from: `${lastMonthEnd.slice(0, 7)}-01`, to: lastMonthEnd},
-    thisYear: {from: yearStart, to: today},
-    lastYear: {from: `${lastYearEnd.slice(0, 4)}-01-01`, to: lastYearEnd},
-  };
-}
+import {getPresetRanges, PRESETS, type Preset} from './presetRanges';
 
 interface RangeFieldsProps {
   range: DateRange;
@@ -37,8 +20,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
   const format = useFormat();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   // In January, this month and this year are the same range.
-  const [pressedPreset, setPressedPreset] =
-    useState<(typeof PRESETS)[number]>();
+  const [pressedPreset, setPressedPreset] = useState<Preset>();
   const presetRanges = getPresetRanges(format.today);
   const selectedPreset = [
     ...(pressedPreset ? [pressedPreset] : []),
@@ -56,7 +38,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
         value={format.dateRange(range.from, range.to)}
         onPress={() => setIsCalendarOpen(true)}
       />
-      <ChipRow>
+      <ChipRow scrollable>
         {PRESETS.map(preset => (
           <Chip
             key={preset}

@@ -2,15 +2,13 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {List, ListGroupItem, Text} from '../../../components';
 import {useFormat, useTheme} from '../../../context';
-import type {ImportKind} from '../../../navigation/types';
 import {
   ProblemRow,
   RecordRow,
   type PreviewRow,
   type RowProblem,
 } from './ImportRows';
-import {ImportSummary} from './ImportSummary';
-import type {ImportOutcome} from './useImport';
+import {ImportSummary, type ImportSummaryProps} from './ImportSummary';
 
 interface ListItem {
   row: RowProblem | PreviewRow;
@@ -27,13 +25,8 @@ function toGroup(rows: ListItem['row'][]): ListItem[] {
 }
 
 /** The summary, every problem and, in a preview, the first valid rows. */
-export function ImportOutcomeList({
-  kind,
-  outcome,
-}: {
-  kind: ImportKind;
-  outcome: ImportOutcome;
-}) {
+export function ImportOutcomeList(props: ImportSummaryProps) {
+  const {outcome} = props;
   const {t} = useTranslation();
   const {tw} = useTheme();
   const format = useFormat();
@@ -66,7 +59,7 @@ export function ImportOutcomeList({
       key={String(outcome.isSaved)}
       data={items}
       keyExtractor={({row}) => String(row.rowNumber)}
-      ListHeaderComponent={<ImportSummary kind={kind} outcome={outcome} />}
+      ListHeaderComponent={<ImportSummary {...props} />}
       renderItem={({item: {row, isFirst, isLast}}) => (
         <>
           {isFirst && (

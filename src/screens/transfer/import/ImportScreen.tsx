@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, IconButton, Screen} from '../../../components';
+import {Banner, Button, Screen} from '../../../components';
 import {useFormat} from '../../../context';
 import type {ScreenProps} from '../../../navigation/types';
 import {useAppSelector} from '../../../store/hooks';
@@ -61,25 +61,14 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
     );
   }
 
-  const canPickAnother =
-    isOnline &&
-    !isUploading &&
-    outcome &&
-    (outcome.isSaved || outcome.result.createdCount > 0);
+  // Otherwise the main button offers it.
+  const showsPickButton =
+    outcome && (outcome.isSaved || outcome.result.createdCount > 0);
   return (
     <Screen
       title={t(`transfer.import.${kind}.title`)}
       banner={<OfflineNotice />}
       scrollable={!outcome}
-      actions={
-        canPickAnother && (
-          <IconButton
-            icon="file-search-outline"
-            label={t('transfer.import.pickAnother')}
-            onPress={previewFile}
-          />
-        )
-      }
       footer={
         <>
           {errorMessage ? (
@@ -89,7 +78,21 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
         </>
       }>
       {outcome ? (
-        <ImportOutcomeList kind={kind} outcome={outcome} />
+        <ImportOutcomeList
+          kind={kind}
+          outcome={outcome}
+          action={
+            showsPickButton && (
+              <Button
+                variant="secondary"
+                size="compact"
+                title={t('transfer.import.pickAnother')}
+                disabled={!isOnline || isUploading}
+                onPress={previewFile}
+              />
+            )
+          }
+        />
       ) : (
         <ImportGuide kind={kind} />
       )}

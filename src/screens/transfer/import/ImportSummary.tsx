@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner, Card, EmptyState, IconTile, Text} from '../../../components';
@@ -32,13 +33,14 @@ function CountTile({label, count, tone}: CountTileProps) {
   );
 }
 
-export function ImportSummary({
-  kind,
-  outcome,
-}: {
+export interface ImportSummaryProps {
   kind: ImportKind;
   outcome: ImportOutcome;
-}) {
+  /** A button at the end of the card. */
+  action: ReactNode;
+}
+
+export function ImportSummary({kind, outcome, action}: ImportSummaryProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const format = useFormat();
@@ -61,6 +63,7 @@ export function ImportSummary({
               : 'transfer.import.savedMessage',
           )}
         />
+        {action}
       </Card>
     );
   }
@@ -97,6 +100,7 @@ export function ImportSummary({
             tone="danger"
           />
         </View>
+        {action}
       </Card>
       {createdCount === 0 && (
         <Banner tone="primary" message={t('transfer.import.nothingNew')} />
@@ -105,7 +109,7 @@ export function ImportSummary({
         <Banner
           tone="neutral"
           message={t('transfer.import.ignoredColumns', {
-            titles: ignoredColumns.join(', '),
+            titles: ignoredColumns.map(title => `“${title}”`).join(', '),
           })}
         />
       )}
