@@ -63,6 +63,7 @@ CREATE TABLE order_lines (
   branch_id uuid NOT NULL,
   order_id uuid NOT NULL,
   list_index integer NOT NULL,
+  -- No foreign key: applyMutation checks it, and a service is never removed.
   service_id uuid NOT NULL,
   service_name text NOT NULL,
   unit text NOT NULL,
@@ -73,8 +74,7 @@ CREATE TABLE order_lines (
   dimensions jsonb,
   list_price integer,
   PRIMARY KEY (business_id, id),
-  FOREIGN KEY (business_id, branch_id, order_id) REFERENCES orders (business_id, branch_id, id),
-  FOREIGN KEY (business_id, service_id) REFERENCES services
+  FOREIGN KEY (business_id, branch_id, order_id) REFERENCES orders (business_id, branch_id, id)
 );
 CREATE INDEX ON order_lines (business_id, order_id);
 CREATE INDEX ON order_lines (business_id, service_id);

@@ -2,7 +2,11 @@ import {LIMITS} from '@kilau/domain';
 import Fastify, {type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import type {Config} from './config';
-import {createLoggerOptions, type LogStream} from './logger';
+import {
+  CompletionLogController,
+  createLoggerOptions,
+  type LogStream,
+} from './logger';
 import type {Mailer} from './mail/mailer';
 import {ROUTE_PLUGINS} from './modules';
 import {authenticationPlugin} from './plugins/authentication';
@@ -34,6 +38,7 @@ export async function buildApp({
 }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
     logger: createLoggerOptions(config, logStream),
+    logController: new CompletionLogController(),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.pushBytes,
     requestTimeout: 120_000,

@@ -1,4 +1,4 @@
-import type {FastifyRequest} from 'fastify';
+import {LogController, type FastifyReply, type FastifyRequest} from 'fastify';
 import type {Config} from './config';
 
 export interface LogStream {
@@ -21,4 +21,22 @@ export function createLoggerOptions(config: Config, stream?: LogStream) {
     // pg attaches the failing row, and the client with its password, to errors.
     redact: {paths: ['err.detail', 'err.where', 'err.client'], remove: true},
   };
+}
+
+/** Logs a request once, on completion, where Fastify also logs its arrival. */
+export class CompletionLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const fields = {req: request, res: reply, responseTime: reply.elapsedTime};
+    if (error) {
+      reply.log.error({...fields, err: error}, 'Response failed');
+    } else {
+      reply.log.info(fields, 'Request completed');
+    }
+  }
 }

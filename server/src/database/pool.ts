@@ -33,6 +33,8 @@ export function createPool({databaseUrl, size, onError}: PoolOptions): pg.Pool {
     // A query outside a transaction helper has no context and sees no rows.
     // JIT compilation takes longer than any of this server's queries.
     options: '-c role=kilau_member -c jit=off',
+    // A stalled instance must not keep a business's write lock.
+    idle_in_transaction_session_timeout: 60_000,
     // Statements that are started together share one round trip.
     pipeline: true,
     types: createTypeParsers(),

@@ -51,6 +51,7 @@ describe('filters', async () => {
     ['a branch', {branchId: branch.id}, ['unpaid']],
     ['a customer', {customerId}, ['partial']],
     ['a status', {status: 'void'}, ['void']],
+    ['an open status', {status: 'received'}, ['unpaid', 'partial', 'paid']],
     ['paid', {paymentState: 'paid'}, ['paid']],
     ['outstanding', {paymentState: 'outstanding'}, ['unpaid', 'partial']],
     ['dates', {from: '2026-09-14', to: '2026-09-15'}, ['unpaid', 'partial']],

@@ -1,4 +1,4 @@
-import {normalizeSearchText} from '@kilau/domain';
+import {isOpenStatus, normalizeSearchText} from '@kilau/domain';
 import {sql, type ExpressionBuilder} from 'kysely';
 import type {MemberTransaction} from '../../database/database';
 import {getNextCursor, limitToPage} from '../../database/paging';
@@ -38,8 +38,6 @@ function matchPaymentState(
   }
   return where.and([
     where('status', '!=', 'void'),
-    // Implied by the other conditions, and served by a partial index.
-    where('isSettled', '=', false),
     paymentState === 'outstanding'
       ? where('paymentState', '!=', 'paid')
       : where('paymentState', '=', paymentState),
@@ -53,12 +51,17 @@ export async function listOrders(
   const {customerId, status, trackingToken, paymentState, search} = filter;
   // A policy does not drive an index, so an employee's branch is repeated here.
   const branchId = filter.branchId ?? transaction.member.branchId ?? undefined;
+  // Implied by such a filter, and lets a partial index skip the history.
+  const isOnlyUnsettled =
+    (status && isOpenStatus(status)) ||
+    (paymentState && paymentState !== 'paid');
   const query = transaction.query
     .selectFrom('orders')
     .select(['id', 'businessDate', 'createdAt as timestamp', 'customerId'])
     .where(where =>
       where.and([
         where.and({branchId, customerId, status, trackingToken}),
+        ...(isOnlyUnsettled ? [where('isSettled', '=', false)] : []),
         ...(paymentState ? [matchPaymentState(where, paymentState)] : []),
         ...(search ? [matchSearch(where, search)] : []),
       ]),
