@@ -26,4 +26,15 @@ console.warn = (message, ...details) => {
   }
 };
 
+// The tab navigator updates its state from a timer after each tab change.
+const error = console.error;
+console.error = (message, ...details) => {
+  if (
+    !String(message).startsWith('An update to') ||
+    details[0] !== 'BottomTabView'
+  ) {
+    error(message, ...details);
+  }
+};
+
 require('@testing-library/react-native').configure({asyncUtilTimeout: 15_000});

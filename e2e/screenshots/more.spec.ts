@@ -1,3 +1,4 @@
+import {HOUR_MILLISECONDS} from '@kilau/domain';
 import {expect, test} from '../support/test';
 
 test('more, as the owner', async ({shop, phone, page, t, capture}) => {
@@ -44,4 +45,23 @@ test('account', async ({shop, phone, page, t, capture}) => {
   await page.getByRole('button', {name: t('common.back')}).click();
   await page.getByRole('button', {name: t('account.delete.title')}).click();
   await capture('account-delete');
+});
+
+test('top bar with long names and a wrong clock', async ({
+  shop,
+  phone,
+  page,
+  t,
+  capture,
+}) => {
+  const name = 'Laundry Kiloan Bersih Wangi '.repeat(4).slice(0, 100);
+  await shop.updateSettings({name});
+  await shop.owner.request('PATCH', `/branches/${shop.branch.id}`, {name});
+  await page.clock.setSystemTime(Date.now() + HOUR_MILLISECONDS);
+  await phone.open(shop.owner);
+  await phone.getTab('more').click();
+  await expect(
+    page.getByText(t('navigation.banner.clockWrong')).last(),
+  ).toBeVisible();
+  await capture('more-wrong-clock');
 });

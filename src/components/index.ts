@@ -1,11 +1,11 @@
 export {Divider} from '@rneui/themed';
 export type {DateRange} from './calendar/DatePicker';
 export {DateRangeSheet} from './calendar/DateRangeSheet';
-export {DateSheet} from './calendar/DateSheet';
 export {MonthCalendar} from './calendar/MonthCalendar';
 export {Button} from './controls/Button';
 export {Chip, ChipRow} from './controls/Chip';
 export {IconButton} from './controls/IconButton';
+export {Keypad, type KeypadKey} from './controls/Keypad';
 export type {Option} from './controls/option';
 export {SearchField} from './controls/SearchField';
 export {SegmentedControl} from './controls/SegmentedControl';
@@ -14,8 +14,10 @@ export {AmountRow} from './display/AmountRow';
 export {AmountText} from './display/AmountText';
 export {Avatar} from './display/Avatar';
 export {Badge} from './display/Badge';
+export {Footnote} from './display/Footnote';
 export {Icon, type IconName} from './display/Icon';
 export {IconTile} from './display/IconTile';
+export {MessageBubble} from './display/MessageBubble';
 export {
   METHOD_ICONS,
   PAYMENT_STATE_TONES,
@@ -24,24 +26,27 @@ export {
 export {ProgressBar} from './display/ProgressBar';
 export {Text} from './display/Text';
 export {Banner} from './feedback/Banner';
+export {ConnectionBanner} from './feedback/ConnectionBanner';
 export {EmptyState} from './feedback/EmptyState';
-export {ErrorBoundary} from './feedback/ErrorBoundary';
 export {ErrorState} from './feedback/ErrorState';
 export {Skeleton, SkeletonList} from './feedback/Skeleton';
 export {useToast} from './feedback/Toast';
-export {DateField, PickerField, SwitchField} from './forms/ChoiceFields';
+export {PickerField, SwitchField} from './forms/ChoiceFields';
 export {DiscardSheet} from './forms/DiscardSheet';
 export {FieldButton} from './forms/FieldButton';
 export {FieldFrame} from './forms/FieldFrame';
+export {FormError} from './forms/FormError';
 export {Input} from './forms/Input';
 export {MoneyField, NumberField} from './forms/NumericFields';
 export {PasswordField} from './forms/PasswordField';
 export {PickerInput} from './forms/PickerInput';
+export {ServerFormScreen} from './forms/ServerFormScreen';
 export {SwitchRow} from './forms/SwitchRow';
 export {TextField} from './forms/TextField';
 export {useDiscardGuard} from './forms/useDiscardGuard';
+export {useMutationForm} from './forms/useMutationForm';
+export {useServerForm} from './forms/useServerForm';
 export {Card} from './layout/Card';
-export {HeaderBar} from './layout/HeaderBar';
 export {Row} from './layout/Row';
 export {Screen} from './layout/Screen';
 export {ScreenLayout} from './layout/ScreenLayout';
@@ -51,12 +56,6 @@ export {List} from './lists/List';
 export {ListGroup, ListGroupItem} from './lists/ListGroup';
 export {ListRow} from './lists/ListRow';
 export {SwipeRow, type SwipeAction} from './lists/SwipeRow';
-export {BagTagPaper} from './paper/BagTagPaper';
-export {Paper} from './paper/Paper';
-export {ActionSheet, type SheetAction} from './sheets/ActionSheet';
-export {BottomSheet, type SheetProps} from './sheets/BottomSheet';
-export {ConfirmSheet} from './sheets/ConfirmSheet';
-export {OptionSheet} from './sheets/OptionSheet';
 export {IntakeFields} from './orders/IntakeFields';
 export {
   toDueValues,
@@ -67,15 +66,17 @@ export {
 export {OrderSummary} from './orders/OrderSummary';
 export {TenderInput, TenderOutcome} from './orders/TenderInput';
 export {useTender, type Tender} from './orders/useTender';
+export {BagTagPaper} from './paper/BagTagPaper';
+export {Paper} from './paper/Paper';
+export {ActionSheet} from './sheets/ActionSheet';
+export {BottomSheet, type SheetProps} from './sheets/BottomSheet';
+export {
+  BranchFilterSheet,
+  useBranchFilterName,
+} from './sheets/BranchFilterSheet';
+export {ConfirmSheet} from './sheets/ConfirmSheet';
+export {LanguageSheet} from './sheets/LanguageSheet';
+export {OptionSheet} from './sheets/OptionSheet';
+export {ServerConfirmSheet} from './sheets/ServerConfirmSheet';
 export {useSheet} from './sheets/useSheet';
 export {useSheetDiscardGuard} from './sheets/useSheetDiscardGuard';
-export {FormError} from './forms/FormError';
-export {LanguageSheet} from './sheets/LanguageSheet';
-export {Keypad, type KeypadKey} from './controls/Keypad';
-export {Footnote} from './display/Footnote';
-export {MessageBubble} from './display/MessageBubble';
-export {ConnectionBanner} from './feedback/ConnectionBanner';
-export {ServerFormScreen} from './forms/ServerFormScreen';
-export {useServerForm} from './forms/useServerForm';
-export {ServerConfirmSheet} from './sheets/ServerConfirmSheet';
-export {useMutationForm} from './forms/useMutationForm';

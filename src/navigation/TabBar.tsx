@@ -36,7 +36,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
           weight="semibold"
           color={color}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.1}>
+          maxFontSizeMultiplier={1.1}
+          style={tw`text-[11px]`}>
           {t(labelKey)}
         </Text>
       </Touchable>

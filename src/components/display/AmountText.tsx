@@ -8,8 +8,17 @@ import {
 import {typography} from '../../theme';
 import {MAX_FONT_SCALE, Text, type TextProps} from './Text';
 
-/** The mean advance of a bold amount's characters, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.63;
+// Upper bounds of the heaviest font's advances, as fractions of the font size.
+const CHARACTER_ADVANCE = 0.72;
+const SEPARATOR_ADVANCE = 0.4;
+
+function estimateAdvance(text: string) {
+  const characterCount = text.replace(/[.,]/g, '').length;
+  return (
+    characterCount * CHARACTER_ADVANCE +
+    (text.length - characterCount) * SEPARATOR_ADVANCE
+  );
+}
 
 interface AmountTextProps extends Pick<
   TextProps,
@@ -29,9 +38,7 @@ export function AmountText({
   const {fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const widthPerPoint =
-    children.length *
-    CHARACTER_WIDTH_RATIO *
-    Math.min(fontScale, MAX_FONT_SCALE);
+    estimateAdvance(children) * Math.min(fontScale, MAX_FONT_SCALE);
   const fontSize = Math.min(
     typography[variant].fontSize,
     width > 0 ? Math.floor(width / widthPerPoint) : Infinity,

@@ -3,7 +3,7 @@ import type {IconName} from '../display/Icon';
 import {ListRow} from '../lists/ListRow';
 import {BottomSheet, type SheetProps} from './BottomSheet';
 
-export interface SheetAction {
+interface SheetAction {
   label: string;
   icon: IconName;
   description?: string;

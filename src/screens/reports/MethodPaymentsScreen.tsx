@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   AmountText,
+  Banner,
   Button,
   Card,
   EmptyState,
@@ -14,14 +15,14 @@ import {
   Screen,
   SkeletonList,
   Text,
-  Banner,
+  useBranchFilterName,
 } from '../../components';
 import {useFormat, useTheme} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import type {ScreenProps} from '../../navigation/types';
 import {useApiQuery} from '../../store/api/useApiQuery';
 import {usePagedApiQuery} from '../../store/api/usePagedApiQuery';
-import {selectBranches, selectMembers} from '../../store/business/selectors';
+import {selectMembers} from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
 
 export function MethodPaymentsScreen({
@@ -33,7 +34,6 @@ export function MethodPaymentsScreen({
   const {tw} = useTheme();
   const format = useFormat();
   const getErrorMessage = useErrorMessage();
-  const branches = useAppSelector(selectBranches);
   const members = useAppSelector(selectMembers);
   const query = {from, to, branch: branchId};
   const report = useApiQuery('/reports', {query});
@@ -47,9 +47,7 @@ export function MethodPaymentsScreen({
   const total = report.data?.byMethod.find(
     entry => entry.method === method,
   )?.amount;
-  const branchName =
-    branches.find(branch => branch.id === branchId)?.name ??
-    t('common.allBranches');
+  const branchName = useBranchFilterName(branchId);
 
   function renderStatus() {
     if (errorCode) {

@@ -31,7 +31,10 @@ it('removes the stored report when the owner signs out', async () => {
 
   fireEvent.press(screen.getByRole('button', {name: 'Sign out'}));
   await screen.findByText('Sign out of this phone?');
-  fireEvent.press(screen.getByRole('button', {name: 'Sign out'}));
+  const confirmButton = screen
+    .getAllByRole('button', {name: 'Sign out'})
+    .at(-1);
+  fireEvent.press(confirmButton);
   await screen.findByText('Welcome back');
 
   expect(adapters.recordStorage.getAllKeys()).not.toContain('reports/last');

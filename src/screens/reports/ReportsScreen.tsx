@@ -2,12 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  Card,
-  EmptyState,
+  BranchFilterSheet,
   ErrorState,
   IconButton,
-  OptionSheet,
   Screen,
+  useBranchFilterName,
   type DateRange,
 } from '../../components';
 import {useFormat} from '../../context';
@@ -18,58 +17,12 @@ import {
   selectCurrentBranch,
 } from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
-import type {ReportResult} from '../../store/reports/lastReport';
 import {selectCurrentTime} from '../../store/time/selectors';
-import {BreakdownCards} from './BreakdownCards';
 import {RangeChips} from './RangeChips';
+import {ReportBody} from './ReportBody';
 import {getPresetRange, type RangePreset} from './reportRanges';
 import {ReportSkeleton} from './ReportSkeleton';
-import {RevenueCalendar} from './RevenueCalendar';
-import {RevenueCard} from './RevenueCard';
-import {
-  ExpensesSection,
-  OrderFigures,
-  OrderTotalsSection,
-} from './SummaryCards';
 import {useReport} from './useReport';
-
-const ALL_BRANCHES = 'all';
-
-interface ReportBodyProps {
-  result: ReportResult;
-  onRangePress: (range: DateRange) => void;
-}
-
-function ReportBody({result, onRangePress}: ReportBodyProps) {
-  const {t} = useTranslation();
-  const {report} = result;
-  const isEmpty =
-    report.orderCount === 0 &&
-    report.revenueReceived === 0 &&
-    report.expenseTotal === 0;
-  return (
-    <>
-      {isEmpty ? (
-        <Card>
-          <EmptyState
-            icon="chart-bar"
-            title={t('reports.empty.title')}
-            message={t('reports.empty.message')}
-          />
-        </Card>
-      ) : (
-        <>
-          <RevenueCard result={result} onRangePress={onRangePress} />
-          <OrderFigures report={report} />
-          <BreakdownCards result={result} />
-          <OrderTotalsSection report={report} />
-          <ExpensesSection report={report} />
-        </>
-      )}
-      <RevenueCalendar result={result} onRangePress={onRangePress} />
-    </>
-  );
-}
 
 export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
   const {t} = useTranslation();
@@ -97,9 +50,7 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
   const shownQuery = result?.query ?? {...range, branchId};
   const isSelectedRangeShown =
     shownQuery.from === range.from && shownQuery.to === range.to;
-  const branchName =
-    branches.find(branch => branch.id === shownQuery.branchId)?.name ??
-    t('common.allBranches');
+  const branchName = useBranchFilterName(shownQuery.branchId);
 
   return (
     <Screen
@@ -150,21 +101,10 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
         ) : (
           <ReportSkeleton />
         ))}
-      <OptionSheet
+      <BranchFilterSheet
         visible={isBranchSheetOpen}
-        title={t('reports.selectBranch')}
-        options={[
-          {value: ALL_BRANCHES, label: t('common.allBranches')},
-          ...branches.map(({id, name, active}) => ({
-            value: id,
-            label: name,
-            description: active ? undefined : t('common.inactive'),
-          })),
-        ]}
-        value={branchId ?? ALL_BRANCHES}
-        onChange={value =>
-          setBranchId(value === ALL_BRANCHES ? undefined : value)
-        }
+        branchId={branchId}
+        onChange={setBranchId}
         onClose={() => setIsBranchSheetOpen(false)}
       />
     </Screen>
