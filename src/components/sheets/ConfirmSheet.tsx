@@ -21,6 +21,8 @@ interface ConfirmSheetProps extends SheetProps {
   onConfirm: () => unknown;
   secondaryAction?: {label: string; onPress: () => unknown};
   cancelLabel?: string;
+  /** Called after the closing animation. */
+  onClosed?: () => void;
   /** Fields or details between the message and the buttons. */
   children?: ReactNode;
 }

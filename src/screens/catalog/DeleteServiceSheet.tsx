@@ -20,10 +20,10 @@ export function DeleteServiceSheet({
   const {deleteService} = useServiceActions();
 
   async function handleConfirm() {
-    if (service) {
-      const {deleted} = await deleteService(service.id);
-      onDeleted(t(deleted ? 'catalog.deleted' : 'catalog.deactivatedInstead'));
-    }
+    const result = service && (await deleteService(service.id));
+    return t(
+      result?.deleted ? 'catalog.deleted' : 'catalog.deactivatedInstead',
+    );
   }
 
   return (
@@ -35,6 +35,7 @@ export function DeleteServiceSheet({
       message={t('catalog.deleteMessage')}
       confirmLabel={t('catalog.delete')}
       onConfirm={handleConfirm}
+      onSuccess={onDeleted}
       onClose={onClose}
     />
   );

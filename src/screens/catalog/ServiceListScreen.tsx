@@ -14,8 +14,8 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {selectServices} from '../../store/business/selectors';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {syncRequested} from '../../store/sync/slice';
+import {useAppSelector} from '../../store/hooks';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {DeleteServiceSheet} from './DeleteServiceSheet';
 import {ServiceRow} from './ServiceRow';
 
@@ -35,7 +35,7 @@ function filterServices(services: Service[], searchText: string): Service[] {
 
 export function ServiceListScreen({navigation}: ScreenProps<'ServiceList'>) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const showToast = useToast();
   const services = useAppSelector(selectServices);
   const [searchText, setSearchText] = useState('');
@@ -99,7 +99,7 @@ export function ServiceListScreen({navigation}: ScreenProps<'ServiceList'>) {
         data={matches}
         keyExtractor={service => service.id}
         ListEmptyComponent={emptyState}
-        onRefresh={() => dispatch(syncRequested())}
+        onRefresh={syncNow}
         renderItem={({item, index}) => (
           <ListGroupItem
             isFirst={index === 0}

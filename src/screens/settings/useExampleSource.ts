@@ -3,11 +3,11 @@ import {
   calculateLineTotal,
   calculateOrderTotals,
   formatOrderNumber,
+  getBusinessDate,
   type Branch,
   type Business,
   type Customer,
   type Order,
-  getBusinessDate,
 } from '@kilau/domain';
 import {i18n} from '../../i18n';
 import type {ReceiptSource} from '../../services/receipt/ReceiptSource';
@@ -75,7 +75,7 @@ function createExampleOrder(
     }),
     branchId: branch.id,
     customerId: EXAMPLE_ID,
-    trackingToken: '0'.repeat(32),
+    trackingToken: '5f3c9a1e7b2d4c68a0e1f7d3b9c2486e',
     businessDate,
     createdBy: EXAMPLE_ID,
     createdAt: now,

@@ -54,7 +54,7 @@ export function InviteCard({invite, onRevoke}: InviteCardProps) {
           variant="display"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={tw`tracking-wider`}>
+          style={tw`tracking-[2px]`}>
           {inviteCode}
         </Text>
         <Text variant="caption" color="secondaryText" align="center">

@@ -57,8 +57,8 @@ export function InviteScreen() {
         path: {inviteCode: codeToRevoke},
       });
       await refetch();
-      showToast(t('staff.invite.revoked'));
     }
+    return t('staff.invite.revoked');
   }
 
   return (
@@ -115,6 +115,7 @@ export function InviteScreen() {
         message={t('staff.invite.revokeMessage')}
         confirmLabel={t('staff.invite.revoke')}
         onConfirm={handleRevoke}
+        onSuccess={showToast}
         onClose={() => setCodeToRevoke(undefined)}
       />
     </Screen>

@@ -10,13 +10,13 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {selectMembers} from '../../store/business/selectors';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {syncRequested} from '../../store/sync/slice';
+import {useAppSelector} from '../../store/hooks';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {MemberRow} from './MemberRow';
 
 export function StaffListScreen({navigation}: ScreenProps<'StaffList'>) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const members = useAppSelector(selectMembers);
   const employees = members.filter(member => member.role === 'employee');
   const inactiveEmployees = employees.filter(member => !member.active);
@@ -33,7 +33,7 @@ export function StaffListScreen({navigation}: ScreenProps<'StaffList'>) {
     <Screen
       title={t('staff.title')}
       banner={<ConnectionBanner />}
-      onRefresh={() => dispatch(syncRequested())}
+      onRefresh={syncNow}
       footer={
         <Button
           icon="account-plus-outline"

@@ -42,7 +42,7 @@ export function StaffMemberScreen({route}: ScreenProps<'StaffMember'>) {
 
   async function handleDeactivate() {
     await updateMember({active: false});
-    serverForm.closeScreen(t('staff.deactivated'));
+    return t('staff.deactivated');
   }
 
   return (
@@ -78,6 +78,7 @@ export function StaffMemberScreen({route}: ScreenProps<'StaffMember'>) {
         message={t('staff.deactivateMessage')}
         confirmLabel={t('staff.deactivate')}
         onConfirm={handleDeactivate}
+        onSuccess={serverForm.closeScreen}
         onClose={() => setIsDeactivating(false)}
       />
     </ServerFormScreen>
