@@ -12,26 +12,29 @@ import {withAttemptLimit} from './attemptLimit';
 import {hashPassword, verifyPassword} from './passwords';
 import {createSession, deleteSession, rotateSession} from './sessions';
 import {createTokens, tokensSchema} from './tokens';
-import {findUserByEmail, insertUser} from './users';
+import {findUserByEmail, insertUser, lockPassword} from './users';
 
 const refreshTokenBodySchema = z.object({refreshToken: z.string().max(200)});
 
 export const authRoutes: FastifyPluginAsyncZod = async app => {
   const {database} = app;
 
-  async function authenticateUser(email: string, password: string) {
+  async function signIn(email: string, password: string) {
     const user = await database.runAsGuest(transaction =>
       findUserByEmail(transaction, email),
     );
     const isCorrect = await verifyPassword(user?.passwordHash, password);
-    if (!user || !isCorrect) {
-      throw new ApiError(
-        401,
-        'invalid_credentials',
-        'email or password is incorrect.',
-      );
-    }
-    return user;
+    return database.runAsGuest(async transaction => {
+      // Without the lock, a session could outlive a concurrent password reset.
+      if (!user || !isCorrect || !(await lockPassword(transaction, user))) {
+        throw new ApiError(
+          401,
+          'invalid_credentials',
+          'email or password is incorrect.',
+        );
+      }
+      return createSession(transaction, user.id);
+    });
   }
 
   app.post(
@@ -79,13 +82,10 @@ export const authRoutes: FastifyPluginAsyncZod = async app => {
     },
     async request => {
       const {email, password} = request.body;
-      const user = await withAttemptLimit(
+      const session = await withAttemptLimit(
         database,
         {action: 'password', account: email},
-        () => authenticateUser(email, password),
-      );
-      const session = await database.runAsGuest(transaction =>
-        createSession(transaction, user.id),
+        () => signIn(email, password),
       );
       return createTokens(app, session);
     },

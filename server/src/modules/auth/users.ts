@@ -8,6 +8,24 @@ export function findUserByEmail({query}: Transaction, email: string) {
     .executeTakeFirst();
 }
 
+/**
+ * Holds the password unchanged until commit. Returns `false` if it has changed
+ * since it was verified, or the user is gone.
+ */
+export async function lockPassword(
+  {query}: Transaction,
+  user: {id: string; passwordHash: string},
+): Promise<boolean> {
+  const row = await query
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', user.id)
+    .where('passwordHash', '=', user.passwordHash)
+    .forShare()
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
 export function getUser({query}: Transaction, userId: string) {
   return query
     .selectFrom('users')
