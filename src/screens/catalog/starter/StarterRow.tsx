@@ -48,7 +48,7 @@ export function StarterRow({control, index, service}: StarterRowProps) {
           label=""
           aria-label={t('catalog.starter.priceOf', {name: service.name})}
           validate={validateUnitPrice}
-          style={tw`w-32`}
+          style={tw`w-5/12 min-w-32`}
         />
       )}
     </Row>
