@@ -62,7 +62,7 @@ export class Phone {
     });
   }
 
-  /** Opens the More tab and taps the row whose name starts with `title`. */
+  /** Opens the More tab and taps the row whose name contains `title`. */
   async openFromMore(title: string) {
     await this.getTab('more').click();
     await this.page.getByRole('button', {name: title}).last().click();

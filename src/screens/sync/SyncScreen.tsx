@@ -9,11 +9,11 @@ import {
 } from '../../components';
 import {useFormat} from '../../context';
 import type {ScreenProps} from '../../navigation/types';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {useAppSelector} from '../../store/hooks';
 import {selectWaitingCount} from '../../store/outbox/selectors';
 import {selectIsOwner} from '../../store/session/selectors';
 import {selectIsClockWrong, selectIsSyncing} from '../../store/sync/selectors';
-import {syncRequested} from '../../store/sync/slice';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 import {AlertSettingRow} from '../alerts/AlertSettingRow';
 import {BranchPhones} from './BranchPhones';
 import {FailedRecords} from './FailedRecords';
@@ -24,24 +24,22 @@ import {UnreadableRecords} from './UnreadableRecords';
 export function SyncScreen({navigation}: ScreenProps<'Sync'>) {
   const {t} = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
+  const syncNow = useSyncNow();
   const isOwner = useAppSelector(selectIsOwner);
   const isSyncing = useAppSelector(selectIsSyncing);
   const isClockWrong = useAppSelector(selectIsClockWrong);
   const waitingCount = useAppSelector(selectWaitingCount);
 
-  const handleSync = () => dispatch(syncRequested());
-
   return (
     <Screen
       title={t('sync.title')}
-      onRefresh={handleSync}
+      onRefresh={syncNow}
       footer={
         <Button
           icon="sync"
           title={t('sync.syncNow')}
           loading={isSyncing}
-          onPress={handleSync}
+          onPress={syncNow}
         />
       }>
       <SyncSummary />
