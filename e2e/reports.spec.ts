@@ -148,3 +148,30 @@ test('offline, the last report and its age survive a restart', async ({
     'Rp50,000',
   );
 });
+
+test('a method’s payments continue past the first page', async ({
+  shop,
+  phone,
+  page,
+}) => {
+  const firstOrder = await shop.addOrder({
+    paidAmount: 1_000,
+    occurredAt: getTimeDaysAgo(1),
+  });
+  const {id: orderId} = await shop.addOrder();
+  for (let index = 0; index < 60; index++) {
+    await shop.push('payment.create', {orderId, amount: 500, method: 'cash'});
+  }
+  await phone.open(shop.owner);
+  await phone.openFromMore('Reports');
+  await page.getByRole('radio', {name: 'Method'}).click();
+  await page.getByRole('button', {name: /^Cash Rp/}).click();
+  await page.getByText('Total received').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 10_000);
+    await expect(
+      page.getByRole('button', {name: firstOrder.orderNumber}),
+    ).toBeVisible({timeout: 500});
+  }).toPass();
+});

@@ -37,7 +37,7 @@ function DropdownPicker<Value extends string>({
     <FieldFrame {...frameProps}>
       <View style={tw`overflow-hidden rounded-input bg-input px-2`}>
         <Picker
-          aria-label={frameProps.label}
+          accessibilityLabel={frameProps.label}
           mode="dropdown"
           selectedValue={value}
           onValueChange={selectedValue => onChange(selectedValue)}
@@ -75,7 +75,7 @@ function WheelPicker<Value extends string>({
         onClose={handleClose}
         footer={<Button title={t('common.done')} onPress={handleClose} />}>
         <Picker
-          aria-label={frameProps.label}
+          accessibilityLabel={frameProps.label}
           selectedValue={value}
           onValueChange={selectedValue => onChange(selectedValue)}
           itemStyle={{color: colors.text}}>

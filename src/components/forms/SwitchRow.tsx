@@ -30,7 +30,7 @@ export function SwitchRow({
         ) : null}
       </View>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         hitSlop={12}
         value={value}
         disabled={disabled}

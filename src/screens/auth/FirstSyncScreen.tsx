@@ -43,7 +43,7 @@ export function FirstSyncScreen() {
         title={t('auth.firstSync.title')}
         message={t('auth.firstSync.message')}>
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           size="large"
           color={colors.primaryText}
         />
