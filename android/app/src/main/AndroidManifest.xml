@@ -10,7 +10,11 @@
 
     <!-- react-native-bluetooth-classic: Kilau lists paired printers and never scans for devices. -->
     <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" tools:node="remove" />
+    <uses-permission android:name="android.permission.BLUETOOTH_ADMIN" tools:node="remove" />
     <uses-permission android:name="android.permission.BLUETOOTH_SCAN" tools:node="remove" />
+
+    <!-- netinfo: Kilau reads only whether there is a connection, not the Wi-Fi details. -->
+    <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
 
     <!-- react-native-camera-kit and react-native-blob-util: Kilau's files stay in its own cache. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
