@@ -26,7 +26,7 @@ export class ServerProcess {
 
   private constructor(
     private readonly child: ChildProcess,
-    apiUrl: string,
+    readonly apiUrl: string,
     readonly databaseUrl: string,
     readonly database: pg.Client,
   ) {

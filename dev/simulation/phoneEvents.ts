@@ -19,7 +19,12 @@ function getView(phone: TestPhone) {
   const {session, records} = phone.store.getState();
   return {
     scope: JSON.stringify([session.session, records.branch?.id]),
-    orderIds: phone.select(selectAllOrders).map(order => order.id),
+    // An unsynced correction's replacement is shown only while the cached
+    // original can still be corrected, which the interrupted sync may end.
+    orderIds: phone
+      .select(selectAllOrders)
+      .filter(order => order.version > 0 || order.replacesOrderId === null)
+      .map(order => order.id),
   };
 }
 

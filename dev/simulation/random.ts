@@ -1,3 +1,4 @@
+import {sumBy} from '@kilau/domain';
 import {createHash} from 'node:crypto';
 
 import type {RandomSource} from '../../src/adapters/randomSource/RandomSource';
@@ -24,8 +25,11 @@ export function pickWeighted<Name extends string>(
   random: Random,
   weights: Record<Name, number>,
 ): Name {
-  const names = Object.keys(weights) as Name[];
-  return random.pickItem(
-    names.flatMap(name => Array<Name>(weights[name]).fill(name)),
+  const entries = Object.entries(weights) as [Name, number][];
+  let remainder = random.getInteger(
+    0,
+    sumBy(entries, ([, weight]) => weight) - 1,
   );
+  const entry = entries.find(([, weight]) => (remainder -= weight) < 0);
+  return (entry as [Name, number])[0];
 }

@@ -24,7 +24,8 @@ export function createServices(
 ) {
   const storage = wrapStorageErrors(adapters.recordStorage);
   migrateStorage(storage);
-  const createId = () => createRandomId(adapters.randomSource);
+  const createId = () =>
+    createRandomId(adapters.randomSource, adapters.clock.getTime());
   const logger = new Logger(storage, adapters.clock);
   const quarantine = new Quarantine(storage, adapters.clock, logger);
   const sessions = new SessionManager(

@@ -1,9 +1,10 @@
-import {v4 as createUuid} from 'uuid';
+import {v7 as createUuid} from 'uuid';
 
 import type {RandomSource} from '../adapters/randomSource/RandomSource';
 
-export function createRandomId(source: RandomSource): string {
-  return createUuid({random: source.getRandomBytes(16)});
+/** A version 7 UUID: ids that grow with `time` append to the server's indexes. */
+export function createRandomId(source: RandomSource, time: number): string {
+  return createUuid({msecs: time, random: source.getRandomBytes(16)});
 }
 
 /** 32 random hexadecimal digits. */

@@ -43,8 +43,8 @@ export function createManifest(scope: CacheScope, id: string): CacheManifest {
   return {
     businessId: scope.businessId,
     branchId: scope.branchId,
-    // Eight hexadecimal digits keep thousands of keys short.
-    cacheId: id.slice(0, 8),
+    // The UUID's random end, which keeps thousands of keys short.
+    cacheId: id.slice(-8),
     cursorGeneration: id,
     epoch: null,
     lastSyncedTimes: {},

@@ -16,9 +16,13 @@ export function createCustomerMatcher(
     return entry => entry.normalizedName.includes(name);
   }
   // A leading 0 is either the trunk prefix or a digit inside the number.
-  const internationalPrefix = digits.replace(/^0/, '62');
+  const internationalPrefix = digits.startsWith('0')
+    ? `62${digits.slice(1)}`
+    : null;
   return ({customer: {phone}, normalizedName}) =>
     (phone !== null &&
-      (phone.startsWith(internationalPrefix) || phone.includes(digits))) ||
+      (phone.includes(digits) ||
+        (internationalPrefix !== null &&
+          phone.startsWith(internationalPrefix)))) ||
     normalizedName.includes(name);
 }
