@@ -1,33 +1,14 @@
-import {isOpenStatus, normalizeSearchText} from '@kilau/domain';
-import {sql, type ExpressionBuilder} from 'kysely';
+import {isOpenStatus} from '@kilau/domain';
+import type {ExpressionBuilder} from 'kysely';
 import type {MemberTransaction} from '../../database/database';
 import {getNextCursor, limitToPage} from '../../database/paging';
 import type {Tables} from '../../database/tables';
 import {findCustomers} from '../customers/repository';
 import {findOrders} from './repository';
 import type {OrderQuery} from './schemas';
+import {createSearchCondition} from './search';
 
 type OrderExpressions = ExpressionBuilder<Tables, 'orders'>;
-
-const ORDER_NUMBER_START = /^BR\d/i;
-const PHONE_NUMBER_START = /^\+?\d[\d\s-]*$/;
-
-function toSearchTerm(search: string): string {
-  return PHONE_NUMBER_START.test(search)
-    ? search.replace(/\D/g, '').replace(/^(0|(?=8))/, '62')
-    : normalizeSearchText(search);
-}
-
-function matchSearch(where: OrderExpressions, search: string) {
-  if (ORDER_NUMBER_START.test(search)) {
-    return sql<boolean>`order_number ^@ ${search.toUpperCase()}`;
-  }
-  const customerIds = where
-    .selectFrom('customerSearchTerms')
-    .select('customerId')
-    .where(sql<boolean>`term ^@ ${toSearchTerm(search)}`);
-  return where('customerId', 'in', customerIds);
-}
 
 function matchPaymentState(
   where: OrderExpressions,
@@ -55,6 +36,8 @@ export async function listOrders(
   const isOnlyUnsettled =
     (status && isOpenStatus(status)) ||
     (paymentState && paymentState !== 'paid');
+  const searchCondition =
+    search && (await createSearchCondition(transaction, search));
   const query = transaction.query
     .selectFrom('orders')
     .select(['id', 'businessDate', 'createdAt as timestamp', 'customerId'])
@@ -63,7 +46,7 @@ export async function listOrders(
         where.and({branchId, customerId, status, trackingToken}),
         ...(isOnlyUnsettled ? [where('isSettled', '=', false)] : []),
         ...(paymentState ? [matchPaymentState(where, paymentState)] : []),
-        ...(search ? [matchSearch(where, search)] : []),
+        ...(searchCondition ? [searchCondition] : []),
       ]),
     );
   const rows = await limitToPage(
