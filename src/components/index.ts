@@ -56,6 +56,7 @@ export {List} from './lists/List';
 export {ListGroup, ListGroupItem} from './lists/ListGroup';
 export {ListRow} from './lists/ListRow';
 export {SwipeRow, type SwipeAction} from './lists/SwipeRow';
+export {DueCaption} from './orders/DueCaption';
 export {IntakeFields} from './orders/IntakeFields';
 export {
   toDueValues,
@@ -63,11 +64,18 @@ export {
   toIntakeValues,
   type IntakeValues,
 } from './orders/intakeValues';
+export {OlderOrdersFooter} from './orders/OlderOrdersFooter';
+export {OrderCard} from './orders/OrderCard';
 export {OrderSummary} from './orders/OrderSummary';
 export {TenderInput, TenderOutcome} from './orders/TenderInput';
+export {useMethodOptions} from './orders/useMethodOptions';
+export {useRetryUpload} from './orders/useRetryUpload';
 export {useTender, type Tender} from './orders/useTender';
 export {BagTagPaper} from './paper/BagTagPaper';
 export {Paper} from './paper/Paper';
+export {BranchDownloadState} from './records/BranchDownloadState';
+export {SyncBadge} from './records/SyncBadge';
+export {useCustomerName, useMemberName} from './records/useRecordName';
 export {ActionSheet} from './sheets/ActionSheet';
 export {BottomSheet, type SheetProps} from './sheets/BottomSheet';
 export {

@@ -8,6 +8,7 @@ import {
   EmptyState,
   IconButton,
   List,
+  OrderCard,
   Screen,
   SkeletonList,
   Text,
@@ -19,7 +20,6 @@ import {selectCustomerById} from '../../store/customers/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectCustomerOrders} from '../../store/orders/selectors';
 import {useOlderOrders} from '../../store/orders/useOlderOrders';
-import {OrderCard} from '../orders/shared/OrderCard';
 import {BalanceCard, ContactCard} from './CustomerCards';
 import {DeleteCustomerSheet} from './DeleteCustomerSheet';
 import {useSetArchived} from './useSetArchived';

@@ -1,7 +1,7 @@
 import {formatPhoneNumber, type Customer} from '@kilau/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Avatar, Badge, ListRow, Row, Text} from '../../components';
+import {Avatar, Badge, ListRow, Row, SyncBadge, Text} from '../../components';
 import {useFormat, useTheme} from '../../context';
 import {selectCustomerBalance} from '../../store/customers/selectors';
 import {useAppSelector} from '../../store/hooks';
@@ -55,13 +55,7 @@ export const CustomerRow = memo(function CustomerListRow({
               label={t('customers.owes', {amount: format.rupiah(balance)})}
             />
           )}
-          {hasFailed && (
-            <Badge
-              tone="danger"
-              icon="alert-circle"
-              label={t('customers.notSent')}
-            />
-          )}
+          {hasFailed && <SyncBadge syncState="failed" />}
         </Row>
       )}
     </ListRow>

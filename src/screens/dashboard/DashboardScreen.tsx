@@ -1,11 +1,10 @@
-import {TabScreen} from '../../components';
+import {BranchDownloadState, TabScreen} from '../../components';
 import {selectDashboard} from '../../store/dashboard/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectAllOrders} from '../../store/orders/selectors';
 import {selectLastSyncedAt} from '../../store/sync/selectors';
 import {useSyncNow} from '../../store/sync/useSyncNow';
 import {AlertPrompt} from '../alerts/AlertPrompt';
-import {BranchDownloadState} from '../orders/shared/BranchDownloadState';
 import {AttentionSection} from './AttentionSection';
 import {DashboardSkeleton} from './DashboardSkeleton';
 import {FirstOrderHint} from './FirstOrderHint';

@@ -16,13 +16,13 @@ import {
   Screen,
   Section,
   Text,
+  useMemberName,
 } from '../../components';
 import {useAdapters, useFormat, useTheme} from '../../context';
 import {buildShiftSummary} from '../../services/drawer/buildShiftSummary';
 import {selectCurrentBranch} from '../../store/business/selectors';
 import {selectCashEntries} from '../../store/drawer/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {useMemberName} from '../orders/shared/hooks';
 import {useDocumentPrinting} from '../printer/useDocumentPrinting';
 import {useImageSharing} from '../printer/useImageSharing';
 import {CashEntryList} from './CashEntryList';

@@ -18,12 +18,12 @@ import {
   ListRow,
   Row,
   Text,
+  useMemberName,
   type IconName,
 } from '../../components';
 import {useFormat, useTheme} from '../../context';
 import {useAppSelector} from '../../store/hooks';
 import {selectIsOwner} from '../../store/session/selectors';
-import {useMemberName} from '../orders/shared/hooks';
 
 function ActionTile({
   icon,

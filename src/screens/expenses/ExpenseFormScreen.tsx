@@ -20,13 +20,13 @@ import {
   Screen,
   TextField,
   useDiscardGuard,
+  useMethodOptions,
   useMutationForm,
   useToast,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {selectCurrentBranch} from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {useMethodOptions} from '../payments/useMethodOptions';
 import {CATEGORY_ICONS} from './categoryIcons';
 
 interface ExpenseValues {

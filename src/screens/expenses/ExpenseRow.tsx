@@ -1,10 +1,16 @@
 import type {Expense} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
-import {Badge, ListRow, Row, Text} from '../../components';
+import {
+  Badge,
+  ListRow,
+  Row,
+  SyncBadge,
+  Text,
+  useMemberName,
+} from '../../components';
 import {useFormat, useTheme} from '../../context';
 import {useAppSelector} from '../../store/hooks';
 import {selectRecordSyncState} from '../../store/outbox/selectors';
-import {useMemberName} from '../orders/shared/hooks';
 import {CATEGORY_ICONS} from './categoryIcons';
 
 export function ExpenseRow({
@@ -50,19 +56,7 @@ export function ExpenseRow({
               label={`${t('common.status.void')} · ${voided.reason}`}
             />
           )}
-          {syncState === 'pending' && (
-            <Badge
-              icon="cloud-upload-outline"
-              label={t('orders.card.pending')}
-            />
-          )}
-          {syncState === 'failed' && (
-            <Badge
-              tone="danger"
-              icon="alert-circle"
-              label={t('customers.notSent')}
-            />
-          )}
+          <SyncBadge syncState={syncState} />
         </Row>
       )}
     </ListRow>

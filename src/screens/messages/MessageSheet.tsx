@@ -7,11 +7,11 @@ import {
   BottomSheet,
   Chip,
   ChipRow,
+  useCustomerName,
   type SheetProps,
 } from '../../components';
 import {useAppSelector} from '../../store/hooks';
 import {selectCustomerPhone} from '../../store/messages/selectors';
-import {useCustomerName} from '../orders/shared/hooks';
 import {LastOpenedCaption} from './LastOpenedCaption';
 import {MessagePreview} from './MessagePreview';
 import {SendButtons} from './SendButtons';

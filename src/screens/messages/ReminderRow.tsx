@@ -3,11 +3,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Row, Text} from '../../components';
+import {Button, Row, Text, useCustomerName} from '../../components';
 import {useTheme} from '../../context';
 import {useAppSelector} from '../../store/hooks';
 import {selectCustomerPhone} from '../../store/messages/selectors';
-import {useCustomerName} from '../orders/shared/hooks';
 import {LastOpenedCaption} from './LastOpenedCaption';
 import {useOpenMessage} from './useOpenMessage';
 

@@ -22,7 +22,7 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectOrderById} from '../../store/orders/selectors';
 import {saveMutation} from '../../store/outbox/thunks';
-import {RackField} from './shared/RackField';
+import {RackField} from './RackField';
 
 /** Only edited fields are sent, so another phone's edit of the others survives. */
 function getChanges(

@@ -1,6 +1,6 @@
 import {isOpenStatus, type TemplateStatus} from '@kilau/domain';
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import {List, TabScreen} from '../../components';
+import {List, OlderOrdersFooter, TabScreen} from '../../components';
 import {useTheme} from '../../context';
 import type {TabScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
@@ -12,7 +12,6 @@ import {DayHeader} from './list/DayHeader';
 import {EmptyList} from './list/EmptyList';
 import {ListControls} from './list/ListControls';
 import {getListItems, type OrderListItem} from './list/listItems';
-import {OlderOrdersFooter} from './list/OlderOrdersFooter';
 import {OrderRow} from './list/OrderRow';
 import {SelectionBar} from './list/SelectionBar';
 import {useSelection} from './list/useSelection';

@@ -8,9 +8,14 @@ import {
 } from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AmountRow, IconButton, Row, Text} from '../../components';
+import {
+  AmountRow,
+  IconButton,
+  Row,
+  Text,
+  useMemberName,
+} from '../../components';
 import {useFormat, useTheme} from '../../context';
-import {useMemberName} from '../orders/shared/hooks';
 
 function ReversalCaption({reversal}: {reversal: PaymentReversal}) {
   const {t} = useTranslation();

@@ -15,6 +15,7 @@ import {
   PickerInput,
   TenderInput,
   TenderOutcome,
+  useMethodOptions,
   useTender,
   useToast,
   type SheetProps,
@@ -22,11 +23,10 @@ import {
 import {useFormat} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {useAppDispatch} from '../../store/hooks';
+import {useOrders} from '../../store/orders/useOrders';
 import {useMutationId} from '../../store/outbox/useMutationId';
 import {payOrders} from '../../store/payments/thunks';
-import {useOrders} from '../orders/shared/hooks';
 import {AllocationList} from './AllocationList';
-import {useMethodOptions} from './useMethodOptions';
 
 interface PaymentSheetProps extends SheetProps {
   /** One order, or several orders of one customer. */

@@ -12,12 +12,12 @@ import {
   FormError,
   MoneyField,
   PickerField,
+  useMethodOptions,
   useMutationForm,
   useToast,
   type SheetProps,
 } from '../../components';
 import {useFormat} from '../../context';
-import {useMethodOptions} from './useMethodOptions';
 
 export function RefundSheet({
   order,

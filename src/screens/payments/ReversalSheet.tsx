@@ -17,6 +17,7 @@ import {
   PickerField,
   SwitchField,
   TextField,
+  useMethodOptions,
   useMutationForm,
   useSheetDiscardGuard,
   useToast,
@@ -24,7 +25,6 @@ import {
 } from '../../components';
 import {useFormat} from '../../context';
 import {useMutationId} from '../../store/outbox/useMutationId';
-import {useMethodOptions} from './useMethodOptions';
 
 interface ReversalSheetProps extends SheetProps {
   order: Order;

@@ -2,11 +2,17 @@ import {formatPhoneNumber} from '@kilau/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Card, IconButton, Text, Touchable} from '../../../components';
+import {
+  Avatar,
+  Card,
+  IconButton,
+  Text,
+  Touchable,
+  useCustomerName,
+} from '../../../components';
 import {useTheme} from '../../../context';
 import {selectCustomerById} from '../../../store/customers/selectors';
 import {useAppSelector} from '../../../store/hooks';
-import {useCustomerName} from '../shared/hooks';
 
 export function CustomerCard({
   customerId,
@@ -36,7 +42,7 @@ export function CustomerCard({
           <Text variant="caption" color="secondaryText">
             {customer?.phone
               ? formatPhoneNumber(customer.phone)
-              : t('orders.detail.noPhone')}
+              : t('customers.noPhone')}
           </Text>
           {customer?.address ? (
             <Text variant="caption" color="secondaryText">

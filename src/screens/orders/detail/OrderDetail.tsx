@@ -9,6 +9,7 @@ import {
   OrderSummary,
   Row,
   Screen,
+  useMemberName,
   useSheet,
 } from '../../../components';
 import {useFormat, useTheme} from '../../../context';
@@ -18,7 +19,6 @@ import {selectIsOnline} from '../../../store/sync/selectors';
 import {MessageSheet} from '../../messages/MessageSheet';
 import {PaymentsCard} from '../../payments/PaymentsCard';
 import {useOrderPrinting} from '../../receipt/useOrderPrinting';
-import {useMemberName} from '../shared/hooks';
 import {getAdvanceStatuses} from '../status/advanceStatuses';
 import {useStatusFlow} from '../status/useStatusFlow';
 import {AdvanceButton} from './AdvanceButton';

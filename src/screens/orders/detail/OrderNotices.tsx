@@ -1,13 +1,11 @@
 import {findStatusEvent, type Order, type StatusEvent} from '@kilau/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../../../components';
+import {Banner, useMemberName, useRetryUpload} from '../../../components';
 import {useFormat} from '../../../context';
 import {useErrorMessage} from '../../../i18n/useErrorMessage';
 import {useAppSelector} from '../../../store/hooks';
 import {selectOrderFailedEntries} from '../../../store/outbox/selectors';
-import {useMemberName} from '../shared/hooks';
-import {useRetryUpload} from '../shared/useRetryUpload';
 
 function FailedUploadNotice({orderId}: {orderId: string}) {
   const {t} = useTranslation();

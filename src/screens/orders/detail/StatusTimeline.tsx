@@ -8,10 +8,8 @@ import {
 } from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Icon, Text} from '../../../components';
+import {Card, DueCaption, Icon, Text, useMemberName} from '../../../components';
 import {useFormat, useTheme} from '../../../context';
-import {DueCaption} from '../shared/DueCaption';
-import {useMemberName} from '../shared/hooks';
 
 function EventCaption({event}: {event: StatusEvent}) {
   const format = useFormat();

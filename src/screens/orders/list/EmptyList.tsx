@@ -1,11 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {EmptyState, SkeletonList} from '../../../components';
+import {
+  BranchDownloadState,
+  EmptyState,
+  SkeletonList,
+} from '../../../components';
 import {useTheme} from '../../../context';
 import {useAppSelector} from '../../../store/hooks';
 import {selectLastSyncedAt} from '../../../store/sync/selectors';
-import {BranchDownloadState} from '../shared/BranchDownloadState';
 
 interface EmptyListProps {
   /** True while a filter or a search text is set. */

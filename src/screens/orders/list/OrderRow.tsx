@@ -3,13 +3,13 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
+  OrderCard,
   STATUS_APPEARANCE,
   SwipeRow,
   type SwipeAction,
 } from '../../../components';
 import {useTheme} from '../../../context';
 import {ReminderRow} from '../../messages/ReminderRow';
-import {OrderCard} from '../shared/OrderCard';
 import {
   getAdvanceStatuses,
   type AdvanceStatus,

@@ -10,12 +10,12 @@ import {
 } from '../../../components';
 import {useErrorMessage} from '../../../i18n/useErrorMessage';
 import {useAppDispatch} from '../../../store/hooks';
+import {useOrders} from '../../../store/orders/useOrders';
 import {assignRack} from '../../../store/orderStatus/thunks';
 import {MessagePreview} from '../../messages/MessagePreview';
 import {ReminderRow} from '../../messages/ReminderRow';
 import {SendButtons} from '../../messages/SendButtons';
-import {useOrders} from '../shared/hooks';
-import {RackField} from '../shared/RackField';
+import {RackField} from '../RackField';
 import type {AdvanceStatus} from './advanceStatuses';
 
 interface FollowUpSheetProps extends SheetProps {

@@ -1,8 +1,14 @@
 import {getBalance, getShortOrderNumber, type Order} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
-import {Badge, ListGroup, ListRow, Row, Text} from '../../../components';
+import {
+  Badge,
+  ListGroup,
+  ListRow,
+  Row,
+  Text,
+  useCustomerName,
+} from '../../../components';
 import {useFormat, useTheme} from '../../../context';
-import {useCustomerName} from '../shared/hooks';
 
 function OrderFacts({order}: {order: Order}) {
   const {t} = useTranslation();

@@ -14,6 +14,7 @@ import {
   ConfirmSheet,
   FormError,
   TextField,
+  useCustomerName,
   useSheet,
   type SheetProps,
 } from '../../../components';
@@ -21,9 +22,9 @@ import {useFormat} from '../../../context';
 import {useErrorMessage} from '../../../i18n/useErrorMessage';
 import {useAppDispatch, useAppSelector} from '../../../store/hooks';
 import {selectCustomerOrders} from '../../../store/orders/selectors';
+import {useOrders} from '../../../store/orders/useOrders';
 import {changeStatuses} from '../../../store/orderStatus/thunks';
 import {PaymentSheet} from '../../payments/PaymentSheet';
-import {useCustomerName, useOrders} from '../shared/hooks';
 import {HandoverOrders} from './HandoverOrders';
 
 interface HandoverSheetProps extends SheetProps {

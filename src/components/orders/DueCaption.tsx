@@ -1,9 +1,9 @@
 import {countDaysBetween, isOverdue, type Order} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../../components';
-import {useFormat} from '../../../context';
-import {useAppSelector} from '../../../store/hooks';
-import {selectDayContext} from '../../../store/time/selectors';
+import {useFormat} from '../../context/FormatContext';
+import {useAppSelector} from '../../store/hooks';
+import {selectDayContext} from '../../store/time/selectors';
+import {Text} from '../display/Text';
 
 const WEEK_DAY_COUNT = 7;
 

@@ -1,10 +1,10 @@
 import {validateLabel} from '@kilau/domain';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Chip, ChipRow, TextField} from '../../../components';
-import type {FieldBinding} from '../../../components/forms/field';
-import {useAppSelector} from '../../../store/hooks';
-import {selectRecentRacks} from '../../../store/racks/selectors';
+import {Chip, ChipRow, TextField} from '../../components';
+import type {FieldBinding} from '../../components/forms/field';
+import {useAppSelector} from '../../store/hooks';
+import {selectRecentRacks} from '../../store/racks/selectors';
 
 export function RackField<Values extends FieldValues>(
   binding: FieldBinding<Values, string>,

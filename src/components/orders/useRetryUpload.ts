@@ -1,8 +1,8 @@
-import {useToast} from '../../../components';
-import {useErrorMessage} from '../../../i18n/useErrorMessage';
-import {useAppStore} from '../../../store/hooks';
-import {selectOrderFailedEntries} from '../../../store/outbox/selectors';
-import {retryEntries} from '../../../store/outbox/thunks';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
+import {useAppStore} from '../../store/hooks';
+import {selectOrderFailedEntries} from '../../store/outbox/selectors';
+import {retryEntries} from '../../store/outbox/thunks';
+import {useToast} from '../feedback/Toast';
 
 /** Returns a function that queues the order's failed changes again. */
 export function useRetryUpload(orderId: string) {

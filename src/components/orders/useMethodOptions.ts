@@ -1,6 +1,6 @@
 import {PAYMENT_METHODS, type PaymentMethod} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
-import type {Option} from '../../components';
+import type {Option} from '../controls/option';
 
 export function useMethodOptions(): Option<PaymentMethod>[] {
   const {t} = useTranslation();

@@ -1,13 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ErrorState} from '../../../components';
-import {useErrorMessage} from '../../../i18n/useErrorMessage';
-import {useAppDispatch, useAppSelector} from '../../../store/hooks';
-import {
-  selectIsOnline,
-  selectSyncErrorCode,
-} from '../../../store/sync/selectors';
-import {syncRequested} from '../../../store/sync/slice';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectIsOnline, selectSyncErrorCode} from '../../store/sync/selectors';
+import {syncRequested} from '../../store/sync/slice';
+import {ErrorState} from '../feedback/ErrorState';
 
 /** Stands in for the orders of a branch that this phone has not downloaded yet. */
 export function BranchDownloadState({skeleton}: {skeleton: ReactNode}) {

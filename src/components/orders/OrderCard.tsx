@@ -2,12 +2,19 @@ import {getShortOrderNumber, type Order} from '@kilau/domain';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge, Card, Icon, Row, Text, Touchable} from '../../../components';
-import {useFormat, useTheme} from '../../../context';
-import {useAppSelector} from '../../../store/hooks';
-import {selectOrderSyncState} from '../../../store/orders/selectors';
+import {useFormat} from '../../context/FormatContext';
+import {useTheme} from '../../context/ThemeContext';
+import {useAppSelector} from '../../store/hooks';
+import {selectOrderSyncState} from '../../store/orders/selectors';
+import {Touchable} from '../controls/Touchable';
+import {Badge} from '../display/Badge';
+import {Icon} from '../display/Icon';
+import {Text} from '../display/Text';
+import {Card} from '../layout/Card';
+import {Row} from '../layout/Row';
+import {SyncBadge} from '../records/SyncBadge';
+import {useCustomerName} from '../records/useRecordName';
 import {DueCaption} from './DueCaption';
-import {useCustomerName} from './hooks';
 import {PaymentBadge, StatusBadge} from './OrderBadges';
 import {useRetryUpload} from './useRetryUpload';
 
@@ -79,10 +86,11 @@ export function OrderCard({
     <Row style={tw`flex-wrap gap-1.5`}>
       <StatusBadge status={order.status} />
       <PaymentBadge order={order} />
-      {syncState === 'pending' && (
-        <Badge label={t('orders.card.pending')} icon="cloud-upload-outline" />
+      {isFailed ? (
+        <RetryBadge orderId={order.id} />
+      ) : (
+        <SyncBadge syncState={syncState} />
       )}
-      {isFailed && <RetryBadge orderId={order.id} />}
     </Row>
   );
 

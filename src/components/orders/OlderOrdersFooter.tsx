@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button} from '../../../components';
-import {useErrorMessage} from '../../../i18n/useErrorMessage';
-import type {useOlderOrders} from '../../../store/orders/useOlderOrders';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
+import type {useOlderOrders} from '../../store/orders/useOlderOrders';
+import {Button} from '../controls/Button';
+import {Banner} from '../feedback/Banner';
 
 export function OlderOrdersFooter({
   hasMore,

@@ -5,12 +5,12 @@ import {
   type OrderStatus,
 } from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../context/FormatContext';
+import {Badge} from '../display/Badge';
 import {
-  Badge,
   PAYMENT_STATE_TONES,
   STATUS_APPEARANCE,
-} from '../../../components';
-import {useFormat} from '../../../context';
+} from '../display/orderAppearance';
 
 export function StatusBadge({status}: {status: OrderStatus}) {
   const {t} = useTranslation();
