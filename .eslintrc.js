@@ -91,7 +91,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import', 'i18next'],
-  // The server has its own configuration.
+  // The server has its own configuration, and the API schema is generated.
   ignorePatterns: [
     '/build',
     '/server',
@@ -99,6 +99,7 @@ module.exports = {
     '/android',
     '/ios',
     '/vendor',
+    '/src/services/api/schema.ts',
   ],
   reportUnusedDisableDirectives: true,
   settings: {

@@ -50,6 +50,7 @@ function buildBundle(platform: string): string {
     // The native builds do not minify for Hermes either.
     minify: 'false',
     'entry-file': 'index.js',
+    'assets-dest': path.join(OUTPUT_DIRECTORY, `${platform}-assets`),
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,
   });

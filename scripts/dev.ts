@@ -18,6 +18,8 @@ interface Service {
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 
+const SHUTDOWN_GRACE_MS = 3_000;
+
 const API: Service = {
   name: 'api',
   workingDirectory: SERVER_DIRECTORY,
@@ -51,11 +53,11 @@ const HIDDEN_LINE = /^\s*$|[░▒▓]|Welcome to Metro|Fast - Scalable|use --ho
 const children: ChildProcess[] = [];
 let isStopping = false;
 
-function stopServices(exitCode: number) {
+function stopServices(exitCode: number, delayMs = 0) {
   if (!isStopping) {
     isStopping = true;
     process.exitCode = exitCode;
-    children.forEach(child => child.kill());
+    setTimeout(() => children.forEach(child => child.kill()), delayMs).unref();
   }
 }
 
@@ -113,7 +115,8 @@ Press Ctrl-C to stop.
 }
 
 if (existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
-  process.on('SIGINT', () => stopServices(0));
+  // Ctrl-C also reaches the children, and a second signal would cut the API's graceful shutdown short.
+  process.on('SIGINT', () => stopServices(0, SHUTDOWN_GRACE_MS));
   process.on('SIGTERM', () => stopServices(0));
   startDevelopment();
 } else {
