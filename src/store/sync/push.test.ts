@@ -139,6 +139,17 @@ describe('an interrupted push', () => {
     expect(phone.getOrder(orderId)?.paidAmount).toBe(20_000);
   });
 
+  it('does not stop the pull when the server cannot process the batch', async () => {
+    const {phone, server, shop} = await openMemoryShop();
+    const {id} = await shop.addOrder();
+    server.rejectRequests('/sync/push', 500, 'internal_error');
+
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    expect(phone.getOrder(id)).toBeDefined();
+  });
+
   it('waits longer after each failure', async () => {
     const {phone, server, getRequests} = await openMemoryShop();
     phone.adapters.randomSource.getRandomBytes = byteCount =>

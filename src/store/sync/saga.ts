@@ -59,7 +59,15 @@ function* pushThenPull(context: SyncContext): SagaIterator {
   const {cache} = context.database;
   const {cacheId} = cache.manifest;
   yield call(registerDevice, context);
-  yield call(pushOutbox, context);
+  try {
+    yield call(pushOutbox, context);
+  } catch (error) {
+    // A batch that the server cannot process must not also stop the downloads.
+    if (hasStatusCode(error, 500)) {
+      yield call(pullChanges, context);
+    }
+    throw error;
+  }
   yield call(pullChanges, context);
   if (cache.manifest.cacheId !== cacheId) {
     context.logger.warn('epoch_changed');

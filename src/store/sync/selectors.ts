@@ -16,8 +16,5 @@ export const selectSyncErrorCode = (state: RootState) => state.sync.errorCode;
 /** `null` until the selected branch has been downloaded completely. */
 export const selectLastSyncedAt = (state: RootState) => state.sync.lastSyncedAt;
 
-/** Positive when the phone's clock is ahead of the server's. */
-export const selectClockSkewMs = (state: RootState) => state.sync.clockSkewMs;
-
 export const selectIsClockWrong = (state: RootState) =>
-  Math.abs(selectClockSkewMs(state)) > MAX_CLOCK_SKEW_MS;
+  Math.abs(state.sync.clockSkewMs) > MAX_CLOCK_SKEW_MS;
