@@ -1,14 +1,5 @@
-import {Cashier} from './support/Cashier';
-import {expect, test as baseTest} from './support/test';
-
-/** A shop with one customer and "Wash per kg" at Rp7,000. */
-const test = baseTest.extend<{cashier: Cashier}>({
-  cashier: async ({shop, page, t}, provide) => {
-    await shop.addService();
-    await shop.addCustomer();
-    await provide(new Cashier(page, t));
-  },
-});
+import {test} from './support/cashierTest';
+import {expect} from './support/test';
 
 test.describe('totals', () => {
   test('acceptance 2: 2.5 kg at Rp7,000 with rounding off totals Rp17,500', async ({
@@ -163,66 +154,6 @@ test.describe('totals', () => {
   });
 });
 
-test.describe('payment', () => {
-  test('an order paid in exact cash takes 6 taps', async ({
-    shop,
-    phone,
-    cashier,
-  }) => {
-    await phone.open(shop.owner);
-    await cashier.enterOrder();
-    await cashier.openPayment();
-    await cashier.save();
-
-    expect(cashier.tapCount).toBe(6);
-  });
-
-  test('an order paid later takes 5 taps', async ({shop, phone, cashier}) => {
-    await phone.open(shop.owner);
-    await cashier.enterOrder();
-    await cashier.payLater();
-
-    expect(cashier.tapCount).toBe(5);
-  });
-
-  test('tendered cash gives change and records only the total', async ({
-    shop,
-    phone,
-    page,
-    cashier,
-  }) => {
-    await phone.open(shop.owner);
-    await cashier.enterOrder();
-    await cashier.openPayment();
-    await cashier.tap('Rp50,000');
-    await expect(page.getByText('Rp32,500')).toBeVisible();
-    await cashier.save();
-
-    await expect
-      .poll(() => shop.listOrders())
-      .toMatchObject([{payments: [{amount: 17_500, excessAmount: 0}]}]);
-  });
-
-  test('a double tap on Save creates one order', async ({
-    shop,
-    phone,
-    cashier,
-  }) => {
-    await phone.open(shop.owner);
-    await cashier.enterOrder();
-    await cashier.openPayment();
-    await cashier.getButton('Save order').evaluate((button: HTMLElement) => {
-      button.click();
-      button.click();
-    });
-    await cashier.waitUntilSaved();
-
-    await expect
-      .poll(() => shop.listOrders())
-      .toMatchObject([{paidAmount: 17_500}]);
-  });
-});
-
 test.describe('customers and services', () => {
   test('a new customer is added without leaving the order', async ({
     shop,
@@ -272,70 +203,45 @@ test.describe('customers and services', () => {
 
     await expect(page.getByText('Rp50,000')).toBeVisible();
   });
-});
 
-test.describe('drafts', () => {
-  test.beforeEach(async ({shop, phone, cashier}) => {
-    await shop.addCustomer({name: 'Dewi', phone: null});
+  test('an archived customer who is chosen again is restored', async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    const {id: customerId} = await shop.addCustomer({
+      name: 'Dewi',
+      phone: null,
+    });
+    await shop.push('customer.update', {customerId, changes: {archived: true}});
     await phone.open(shop.owner);
-    await cashier.enterOrder();
+    await cashier.tap('New order');
+    await page.getByRole('searchbox').fill('Dewi');
+    await cashier.tap('Add customer “Dewi”');
+
+    await cashier.tap('Dewi');
+
+    await expect(page.getByText('Customer restored')).toBeVisible();
   });
 
-  test('a draft survives a restart', async ({phone, page, cashier}) => {
-    await page.getByRole('textbox', {name: 'Note'}).fill('No starch');
-    await phone.restart();
+  test("an inactive branch takes no order from a customer's page", async ({
+    shop,
+    phone,
+    page,
+    cashier,
+  }) => {
+    await shop.addBranch();
+    const employee = await shop.addEmployee();
+    await shop.owner.request('PATCH', `/branches/${shop.branch.id}`, {
+      active: false,
+    });
+    await phone.open(employee);
+    await phone.getTab('customers').click();
+    await cashier.tap('Sari Wulandari');
+
     await cashier.tap('New order');
 
-    await expect(page.getByRole('textbox', {name: 'Note'})).toHaveValue(
-      'No starch',
-    );
-  });
-
-  test("a draft left with Back is not added to another customer's order unasked", async ({
-    page,
-    cashier,
-  }) => {
-    for (let step = 0; step < 3; step++) {
-      await cashier.tap('Back');
-    }
-    await cashier.start('Dewi');
-    await cashier.tap('Discard it and start again');
-
-    await expect(page.getByText('0 services')).toBeVisible();
-  });
-
-  test('discarding a draft asks first', async ({page, cashier}) => {
-    await cashier.tap('Discard this order');
-    await cashier.tap('Keep editing');
-
-    await expect(
-      page.getByRole('button', {name: 'Pay Rp17,500'}),
-    ).toBeVisible();
-  });
-
-  test('a saved order leaves no draft', async ({page, cashier}) => {
-    await cashier.payLater();
-    await cashier.tap('Back');
-    await cashier.start();
-
-    await expect(page.getByText('0 services')).toBeVisible();
-  });
-
-  test('a failed write is reported and the draft can be saved afterwards', async ({
-    shop,
-    page,
-    cashier,
-  }) => {
-    await page.evaluate(
-      () => (window.kilau.adapters.recordStorage.shouldFailWrites = true),
-    );
-    await cashier.tap('Pay later');
-    await expect(page.getByRole('alert').last()).toContainText(/storage/i);
-    await page.evaluate(
-      () => (window.kilau.adapters.recordStorage.shouldFailWrites = false),
-    );
-    await cashier.payLater();
-
-    await expect.poll(() => shop.listOrders()).toMatchObject([{total: 17_500}]);
+    await expect(page.getByText('This branch is inactive')).toBeVisible();
   });
 });

@@ -112,3 +112,18 @@ test.describe('with one customer and no orders', () => {
     await expect(page.getByText('Customer restored')).toBeVisible();
   });
 });
+
+test("a customer's page says when their older orders fail to load", async ({
+  shop,
+  phone,
+  page,
+}) => {
+  await shop.addOrder({branch: await shop.addBranch()});
+  await phone.open(shop.owner);
+  await phone.failRoute('/orders');
+  await phone.getTab('customers').click();
+
+  await getCustomerRow(page).click();
+
+  await expect(page.getByText('Older orders didn’t load.')).toBeVisible();
+});

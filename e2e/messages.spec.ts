@@ -117,3 +117,18 @@ for (const {list, status} of [
     ]);
   });
 }
+
+test("an open message follows another phone's payment", async ({
+  shop,
+  phone,
+  page,
+}) => {
+  const {id: orderId} = await shop.addOrder();
+  await phone.open(shop.owner);
+  await openOrder(phone);
+  await page.getByRole('button', {name: 'Send a message'}).click();
+
+  await shop.push('payment.create', {orderId, amount: 20_000, method: 'cash'});
+
+  await expect(page.getByRole('dialog')).toContainText('Balance: Rp30,000');
+});

@@ -1,5 +1,6 @@
 import type {Shop} from '../../dev/shop/Shop';
 import {Cashier} from '../support/Cashier';
+import {openOrder} from '../support/orders';
 import {expect, test} from '../support/test';
 
 const LONG_NAME = 'Raden Ayu Siti Nurhaliza Kusumawardhani Prawiranegara '
@@ -140,4 +141,42 @@ test('long names and the largest total', async ({
     await cashier.tap(t('common.back'));
   }
   await capture('cashier-1-draft');
+});
+
+test('a correction', async ({shop, phone, page, t, capture}) => {
+  const cashier = new Cashier(page, t);
+  await shop.addOrder({paidAmount: 50_000});
+  await phone.open(shop.owner);
+  await openOrder(phone);
+  await cashier.startCorrection();
+  await cashier.tap('Wash & iron');
+  await cashier.pressKeys('3');
+  await capture('cashier-correction-weight');
+  await cashier.reviewFromSheet();
+  await capture('cashier-correction-review');
+});
+
+test("another customer's draft", async ({shop, phone, page, t, capture}) => {
+  const cashier = new Cashier(page, t);
+  await shop.addService();
+  await shop.addCustomer();
+  await shop.addCustomer({name: 'Rudi Santoso', phone: null});
+  await phone.open(shop.owner);
+  await cashier.enterOrder({weight: '3'});
+  for (let step = 0; step < 3; step++) {
+    await cashier.tap(t('common.back'));
+  }
+  await cashier.start('Rudi Santoso');
+  await capture('cashier-draft-conflict');
+});
+
+test('an inactive branch', async ({shop, phone, page, t, capture}) => {
+  await shop.addBranch();
+  const employee = await shop.addEmployee();
+  await shop.owner.request('PATCH', `/branches/${shop.branch.id}`, {
+    active: false,
+  });
+  await phone.open(employee);
+  await new Cashier(page, t).tap(t('navigation.tabs.newOrder'));
+  await capture('cashier-branch-inactive');
 });

@@ -33,6 +33,13 @@ export class Cashier {
     await this.tap(customerName);
   }
 
+  /** Goes from an order's detail screen to the services step of its correction. */
+  async startCorrection() {
+    await this.tap(this.t('common.moreActions'));
+    await this.tap(this.t('orders.detail.correct'));
+    await expect(this.getButton(this.t('cashier.step.review'))).toBeVisible();
+  }
+
   /** Types on the line sheet's keypad. Write the separator as the language does. */
   async pressKeys(keys: string) {
     for (const key of keys) {

@@ -38,7 +38,7 @@ export type StackParamList = {
   NewOrder: {customerId?: string; correctOrderId?: string} | undefined;
   CustomerDetail: {customerId: string};
   CustomerForm: {customerId?: string} | undefined;
-  OrderDetail: {orderId: string; isNew?: boolean};
+  OrderDetail: {orderId: string; isNew?: boolean; changeAmount?: number};
   OrderEdit: {orderId: string};
   Receipt: {orderId: string};
   Printer: undefined;

@@ -35,6 +35,7 @@ export function useMutationForm<Values extends FieldValues>({
   });
 
   return {
+    mutationId: id,
     form,
     control: form.control,
     isDirty: form.formState.isDirty,

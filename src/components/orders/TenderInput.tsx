@@ -25,9 +25,7 @@ export function TenderInput({tender}: {tender: Tender}) {
   function handleBlur() {
     setIsFocused(false);
     if (tenderedAmount !== null) {
-      tender.setText(
-        tenderedAmount === balance ? null : format.number(tenderedAmount),
-      );
+      tender.setAmount(tenderedAmount);
     }
   }
 
@@ -51,11 +49,11 @@ export function TenderInput({tender}: {tender: Tender}) {
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
       />
-      <ChipRow>
+      <ChipRow scrollable>
         <Chip
           label={t('cashier.tender.exact')}
           selected={tenderedAmount === balance}
-          onPress={() => tender.setText(null)}
+          onPress={() => tender.setAmount(balance)}
         />
         {isCash &&
           getCashSuggestions(balance).map(amount => (
@@ -63,7 +61,7 @@ export function TenderInput({tender}: {tender: Tender}) {
               key={amount}
               label={format.rupiah(amount)}
               selected={tenderedAmount === amount}
-              onPress={() => tender.setText(format.number(amount))}
+              onPress={() => tender.setAmount(amount)}
             />
           ))}
       </ChipRow>
@@ -71,30 +69,56 @@ export function TenderInput({tender}: {tender: Tender}) {
   );
 }
 
-/** The change to give, or the balance that a part payment leaves. */
-export function TenderOutcome({tender}: {tender: Tender}) {
-  const {t} = useTranslation();
+function OutcomeRow({
+  label,
+  amount,
+  tone,
+}: {
+  label: string;
+  amount: number;
+  tone: 'success' | 'warning';
+}) {
   const {tw} = useTheme();
   const format = useFormat();
-  if (!tender.result || tender.tenderedAmount === tender.balance) {
-    return null;
-  }
-  const {amount, change} = tender.result;
-  const tone = change > 0 ? 'success' : 'warning';
   return (
     <View
       aria-live="polite"
       style={tw`min-h-14 flex-row items-center gap-3 rounded-card px-4 bg-${tone}Surface`}>
       <Text variant="subtitle" color={`${tone}Text`}>
-        {change > 0 ? t('common.change') : t('cashier.tender.remaining')}
+        {label}
       </Text>
       <AmountText
         variant="heading"
         align="right"
         color={`${tone}Text`}
         style={tw`flex-1`}>
-        {format.rupiah(change > 0 ? change : tender.balance - amount)}
+        {format.rupiah(amount)}
       </AmountText>
     </View>
+  );
+}
+
+export function ChangeDue({amount}: {amount: number}) {
+  const {t} = useTranslation();
+  return (
+    <OutcomeRow tone="success" label={t('common.change')} amount={amount} />
+  );
+}
+
+/** The change to give, or the balance that a part payment leaves. */
+export function TenderOutcome({tender}: {tender: Tender}) {
+  const {t} = useTranslation();
+  if (!tender.result || tender.tenderedAmount === tender.balance) {
+    return null;
+  }
+  const {amount, change} = tender.result;
+  return change > 0 ? (
+    <ChangeDue amount={change} />
+  ) : (
+    <OutcomeRow
+      tone="warning"
+      label={t('cashier.tender.remaining')}
+      amount={tender.balance - amount}
+    />
   );
 }

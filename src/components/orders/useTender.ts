@@ -9,16 +9,18 @@ import {useFormat} from '../../context/FormatContext';
 
 interface TenderOptions {
   balance: number;
-  method: PaymentMethod;
   /** Accepts an amount of 0, which records no payment. */
   allowZero?: boolean;
 }
 
-/** The amount that the customer hands over. It starts as the exact balance. */
-export function useTender({balance, method, allowZero = false}: TenderOptions) {
+/**
+ * What the customer hands over. It starts as the exact balance in cash, and
+ * does not follow a later `balance`: the cashier may already hold the money.
+ */
+export function useTender({balance, allowZero = false}: TenderOptions) {
   const format = useFormat();
-  const [typedText, setTypedText] = useState<string | null>(null);
-  const text = typedText ?? format.number(balance);
+  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const [text, setText] = useState(() => format.number(balance));
   const tenderedAmount = parseRupiah(text);
   // Only cash can be overpaid, because only cash gives change.
   const error = validateAmount(
@@ -26,6 +28,15 @@ export function useTender({balance, method, allowZero = false}: TenderOptions) {
     allowZero ? 0 : 1,
     method === 'cash' ? undefined : balance,
   );
+  const setAmount = (amount: number) => setText(format.number(amount));
+
+  function selectMethod(selectedMethod: PaymentMethod) {
+    setMethod(selectedMethod);
+    // Banknotes chosen for cash make no sense for another method.
+    if (selectedMethod !== 'cash' && (tenderedAmount ?? 0) > balance) {
+      setAmount(balance);
+    }
+  }
 
   return {
     balance,
@@ -38,8 +49,9 @@ export function useTender({balance, method, allowZero = false}: TenderOptions) {
       tenderedAmount === null || error
         ? null
         : calculateTender(balance, tenderedAmount),
-    /** `null` returns to the exact balance. */
-    setText: setTypedText,
+    setText,
+    setAmount,
+    selectMethod,
   };
 }
 

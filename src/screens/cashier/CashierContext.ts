@@ -1,43 +1,51 @@
+import type {Order} from '@kilau/domain';
 import {createContext, useContext, useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import type {StackParamList} from '../../navigation/types';
+import {useSheet} from '../../components';
+import {selectCurrentBranch} from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {selectOrderById} from '../../store/orders/selectors';
+import {AddCustomerSheet} from './customerStep/AddCustomerSheet';
 import {useLineEditor} from './lineSheet/useLineEditor';
 import {useDraftForm} from './useDraftForm';
 import {useStepNavigation} from './useStepNavigation';
 
-/** The sheet that is open over the current step, other than the line sheet. */
-type CashierSheet =
-  | {kind: 'addCustomer'; searchText: string}
-  | {kind: 'discard'; onDiscard: () => void}
+type DraftSheet =
+  | {kind: 'discardDraft'}
+  | {kind: 'discardCorrection'; leaveScreen: () => void}
   | {kind: 'draftConflict'; customerId: string};
 
+export interface CashierOptions {
+  /** Skips the first step. */
+  customerId: string | undefined;
+  correctedOrder: Order | undefined;
+}
+
 /** The state that the cashier's steps and sheets share. */
-export function useCashierFlow({
-  customerId,
-  correctOrderId,
-}: NonNullable<StackParamList['NewOrder']>) {
-  const correctedOrder = useAppSelector(state =>
-    correctOrderId === undefined
-      ? undefined
-      : selectOrderById(state, correctOrderId),
-  );
+export function useCashierFlow({customerId, correctedOrder}: CashierOptions) {
+  const branch = useAppSelector(selectCurrentBranch);
   const draft = useDraftForm(correctedOrder, customerId);
   const {form} = draft;
-  const step = useWatch({control: form.control, name: 'step'});
-  const [sheet, setSheet] = useState<CashierSheet | null>(() =>
+  const [step, lines] = useWatch({
+    control: form.control,
+    name: ['step', 'lines'],
+  });
+  const hasLines = lines.length > 0;
+  // An inactive branch can still save an order that was already being entered.
+  const canTakeOrder =
+    branch.active || hasLines || correctedOrder !== undefined;
+  const [sheet, setSheet] = useState<DraftSheet | null>(() =>
     customerId !== undefined && draft.isLeftByAnotherCustomer(customerId)
       ? {kind: 'draftConflict', customerId}
       : null,
   );
+  const [addCustomerSheet, openAddCustomerSheet] = useSheet(AddCustomerSheet);
   const stepNavigation = useStepNavigation({
     form,
-    step,
+    step: canTakeOrder ? step : 'customer',
     // A correction is not stored as a draft, so leaving it asks first.
     onLeave:
       correctedOrder &&
-      (leaveScreen => setSheet({kind: 'discard', onDiscard: leaveScreen})),
+      (leaveScreen => setSheet({kind: 'discardCorrection', leaveScreen})),
   });
   const lineEditor = useLineEditor(form);
 
@@ -45,7 +53,6 @@ export function useCashierFlow({
     if (draft.isLeftByAnotherCustomer(selectedId)) {
       setSheet({kind: 'draftConflict', customerId: selectedId});
     } else {
-      setSheet(null);
       draft.assignCustomer(selectedId);
     }
   }
@@ -54,11 +61,16 @@ export function useCashierFlow({
     ...draft,
     ...stepNavigation,
     step,
+    hasLines,
+    canTakeOrder,
     correctedOrder,
     lineEditor,
     sheet,
     setSheet,
     selectCustomer,
+    addCustomerSheet,
+    addCustomer: (searchText: string) =>
+      openAddCustomerSheet({searchText, onSelect: selectCustomer}),
   };
 }
 

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ConfirmSheet} from '../../components';
+import {ConfirmSheet, DiscardSheet} from '../../components';
 import {useCashier} from './CashierContext';
 import {useDraftCustomerName} from './StepLayout';
 
@@ -12,8 +12,13 @@ export function DraftSheets() {
 
   function handleDiscard() {
     handleClose();
-    if (sheet?.kind === 'discard') {
-      sheet.onDiscard();
+    discardDraft();
+  }
+
+  function handleLeave() {
+    handleClose();
+    if (sheet?.kind === 'discardCorrection') {
+      sheet.leaveScreen();
     }
   }
 
@@ -32,7 +37,7 @@ export function DraftSheets() {
   return (
     <>
       <ConfirmSheet
-        visible={sheet?.kind === 'discard'}
+        visible={sheet?.kind === 'discardDraft'}
         tone="danger"
         icon="trash-can-outline"
         title={t('cashier.draft.discardTitle')}
@@ -51,6 +56,11 @@ export function DraftSheets() {
         confirmLabel={t('cashier.draft.startOver')}
         secondaryAction={{label: t('cashier.draft.move'), onPress: handleMove}}
         onConfirm={handleStartOver}
+        onClose={handleClose}
+      />
+      <DiscardSheet
+        visible={sheet?.kind === 'discardCorrection'}
+        onDiscard={handleLeave}
         onClose={handleClose}
       />
     </>

@@ -28,9 +28,9 @@ interface StepLayoutProps extends Pick<
 export function StepLayout({action, ...screenProps}: StepLayoutProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {form, step, correctedOrder, isDraftStored, setSheet, discardDraft} =
+  const {step, hasLines, correctedOrder, isDraftStored, setSheet} =
     useCashier();
-  const hasLines = useWatch({control: form.control, name: 'lines'}).length > 0;
+
   const customerName = useDraftCustomerName();
   // A correction takes no payment: the money already paid carries over.
   const steps = correctedOrder ? CASHIER_STEPS.slice(0, -1) : CASHIER_STEPS;
@@ -55,9 +55,7 @@ export function StepLayout({action, ...screenProps}: StepLayoutProps) {
             <IconButton
               icon="trash-can-outline"
               label={t('cashier.draft.discard')}
-              onPress={() =>
-                setSheet({kind: 'discard', onDiscard: discardDraft})
-              }
+              onPress={() => setSheet({kind: 'discardDraft'})}
             />
           )}
         </>

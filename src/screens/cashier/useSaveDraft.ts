@@ -25,7 +25,10 @@ export function useSaveDraft() {
   const {pricedOrder} = useDraftTotals();
   const [saveError, setSaveError] = useState<string>();
 
-  function saveDraft(payment: Omit<PaymentInput, 'id'> | null) {
+  function saveDraft(
+    payment: Omit<PaymentInput, 'id'> | null,
+    changeAmount = 0,
+  ) {
     const draft = form.getValues();
     if (draft.customerId === null) {
       goToStep('customer');
@@ -57,10 +60,14 @@ export function useSaveDraft() {
       setSaveError(getErrorMessage(result.errorCode));
       return;
     }
-    if (!correctedOrder) {
+    const params = {orderId: id, isNew: true, changeAmount};
+    if (correctedOrder) {
+      // The replacement takes over the original's screen, so Back skips the void order.
+      navigation.popTo('OrderDetail', params);
+    } else {
       dispatch(storeDraft(null));
+      navigation.replace('OrderDetail', params);
     }
-    navigation.replace('OrderDetail', {orderId: id, isNew: true});
   }
 
   return {saveDraft, saveError};

@@ -8,10 +8,12 @@ import {
   EmptyState,
   IconButton,
   List,
+  OlderOrdersFooter,
   OrderCard,
   Screen,
   SkeletonList,
   Text,
+  useSheet,
   useToast,
 } from '../../components';
 import {useFormat, useTheme} from '../../context';
@@ -23,8 +25,6 @@ import {useOlderOrders} from '../../store/orders/useOlderOrders';
 import {BalanceCard, ContactCard} from './CustomerCards';
 import {DeleteCustomerSheet} from './DeleteCustomerSheet';
 import {useSetArchived} from './useSetArchived';
-
-const NO_FILTER = {};
 
 export function CustomerDetailScreen({
   navigation,
@@ -42,18 +42,16 @@ export function CustomerDetailScreen({
   const orders = useAppSelector(state =>
     selectCustomerOrders(state, customerId),
   );
-  const olderOrders = useOlderOrders({
-    filter: NO_FILTER,
-    searchText: '',
-    customerId,
-  });
-  const [openSheet, setOpenSheet] = useState<'actions' | 'delete' | null>(null);
-  const handleCloseSheet = () => setOpenSheet(null);
+  const olderOrders = useOlderOrders({customerId});
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [deleteSheet, openDeleteSheet] = useSheet(DeleteCustomerSheet);
 
   function handleDeleted() {
-    handleCloseSheet();
     showToast(t('customers.deletedToast'));
-    navigation.goBack();
+    // The user may have left while the request was in progress.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
   if (!customer || customer.deleted) {
@@ -84,7 +82,7 @@ export function CustomerDetailScreen({
           <IconButton
             icon="dots-vertical"
             label={t('common.moreActions')}
-            onPress={() => setOpenSheet('actions')}
+            onPress={() => setIsMenuOpen(true)}
           />
         </>
       }
@@ -116,7 +114,7 @@ export function CustomerDetailScreen({
       <List
         data={orders}
         keyExtractor={order => order.id}
-        onEndReached={olderOrders.loadMore}
+        onEndReached={olderOrders.errorCode ? undefined : olderOrders.loadMore}
         ListHeaderComponent={
           <View style={tw`gap-3 pb-2`}>
             <ContactCard customer={customer} />
@@ -135,6 +133,14 @@ export function CustomerDetailScreen({
             </Text>
           )
         }
+        ListFooterComponent={
+          customer.hasOrders ? (
+            <OlderOrdersFooter
+              {...olderOrders}
+              isListEmpty={orders.length === 0}
+            />
+          ) : null
+        }
         renderItem={({item}) => (
           <View style={tw`pb-2`}>
             <OrderCard
@@ -146,9 +152,9 @@ export function CustomerDetailScreen({
         )}
       />
       <ActionSheet
-        visible={openSheet === 'actions'}
+        visible={isMenuOpen}
         title={customer.name}
-        onClose={handleCloseSheet}
+        onClose={() => setIsMenuOpen(false)}
         actions={[
           !customer.archived && {
             label: t('customers.archive'),
@@ -159,16 +165,12 @@ export function CustomerDetailScreen({
             label: t('common.delete'),
             icon: 'trash-can-outline',
             destructive: true,
-            onPress: () => setOpenSheet('delete'),
+            onPress: () =>
+              openDeleteSheet({customer, onDeleted: handleDeleted}),
           },
         ]}
       />
-      <DeleteCustomerSheet
-        visible={openSheet === 'delete'}
-        customer={customer}
-        onDeleted={handleDeleted}
-        onClose={handleCloseSheet}
-      />
+      {deleteSheet}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import {
   validateName,
   validateNote,
   validatePhoneNumber,
+  type Customer,
 } from '@kilau/domain';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -18,9 +19,9 @@ import type {CustomerValues} from './useCustomerForm';
 
 interface CustomerFieldsProps {
   control: Control<CustomerValues>;
-  /** The customer being edited, who is not their own duplicate. */
-  customerId?: string;
-  onSelectDuplicate: (customerId: string) => void;
+  /** The form's own customer, who is no duplicate once saved. */
+  customerId: string;
+  onSelectDuplicate: (customer: Customer) => void;
 }
 
 /** Offers the existing customer who has the typed name or phone number. */
@@ -41,9 +42,16 @@ function DuplicateOffer({
     return null;
   }
   return (
-    <FieldFrame label={t(`customers.duplicate.${field}`)}>
+    <FieldFrame
+      label={t(`customers.duplicate.${field}`)}
+      hint={
+        duplicate.archived ? t('customers.detail.archivedNotice') : undefined
+      }>
       <ListGroup>
-        <CustomerRow customer={duplicate} onPress={onSelectDuplicate} />
+        <CustomerRow
+          customer={duplicate}
+          onPress={() => onSelectDuplicate(duplicate)}
+        />
       </ListGroup>
     </FieldFrame>
   );

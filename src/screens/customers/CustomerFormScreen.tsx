@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   Button,
   Card,
+  FormError,
   Screen,
   useDiscardGuard,
   useToast,
@@ -19,17 +19,15 @@ export function CustomerFormScreen({
 }: ScreenProps<'CustomerForm'>) {
   const {t} = useTranslation();
   const showToast = useToast();
-  const customerId = route.params?.customerId;
+  const editedId = route.params?.customerId;
   const customer = useAppSelector(state =>
-    customerId === undefined
-      ? undefined
-      : selectCustomerById(state, customerId),
+    editedId === undefined ? undefined : selectCustomerById(state, editedId),
   );
-  const {form, handleSave, saveError} = useCustomerForm({
+  const {customerId, control, isDirty, handleSave} = useCustomerForm({
     customer,
     onSaved: handleSaved,
   });
-  const {discardSheet, allowLeave} = useDiscardGuard(form.formState.isDirty);
+  const {discardSheet, allowLeave} = useDiscardGuard(isDirty);
 
   function handleSaved() {
     allowLeave();
@@ -42,16 +40,16 @@ export function CustomerFormScreen({
       title={customer ? t('customers.edit') : t('customers.add')}
       footer={
         <>
-          {saveError && <Banner tone="danger" message={saveError} />}
+          <FormError control={control} />
           <Button title={t('common.save')} onPress={handleSave} />
         </>
       }>
       <Card>
         <CustomerFields
-          control={form.control}
+          control={control}
           customerId={customerId}
-          onSelectDuplicate={duplicateId =>
-            navigation.push('CustomerDetail', {customerId: duplicateId})
+          onSelectDuplicate={duplicate =>
+            navigation.push('CustomerDetail', {customerId: duplicate.id})
           }
         />
       </Card>

@@ -37,6 +37,7 @@ export function DeleteCustomerSheet({
       const tombstone = await api.delete('/customers/{id}', {
         path: {id: customer.id},
       });
+      sheetProps.onClose();
       onDeleted();
       dispatch(cacheRecords({customers: [tombstone]}));
     } catch (error) {

@@ -12,6 +12,7 @@ import {
 } from '../../components';
 import {useAppSelector} from '../../store/hooks';
 import {selectCustomerPhone} from '../../store/messages/selectors';
+import {useLatestOrder} from '../../store/orders/useOrders';
 import {LastOpenedCaption} from './LastOpenedCaption';
 import {MessagePreview} from './MessagePreview';
 import {SendButtons} from './SendButtons';
@@ -33,11 +34,12 @@ function getTemplateStatuses(order: Order): TemplateStatus[] {
 
 /** Sends a message on demand, whether or not its template is turned on. */
 export function MessageSheet({
-  order,
+  order: initialOrder,
   ...sheetProps
 }: SheetProps & {order: Order}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const order = useLatestOrder(initialOrder);
   const customerName = useCustomerName(order.customerId);
   const hasPhone = useAppSelector(
     state => selectCustomerPhone(state, order) !== null,

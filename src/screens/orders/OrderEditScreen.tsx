@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   Card,
-  EmptyState,
   Footnote,
   FormError,
   IntakeFields,
+  OrderNotFound,
   Screen,
   toIntakeDetails,
   toIntakeValues,
@@ -22,19 +22,8 @@ import type {ScreenProps} from '../../navigation/types';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectOrderById} from '../../store/orders/selectors';
 import {saveMutation} from '../../store/outbox/thunks';
+import {getChangedFields} from '../../utils/getChangedFields';
 import {RackField} from './RackField';
-
-/** Only edited fields are sent, so another phone's edit of the others survives. */
-function getChanges(
-  before: OrderDetails,
-  after: OrderDetails,
-): Partial<OrderDetails> {
-  return Object.fromEntries(
-    Object.entries(after).filter(
-      ([field, value]) => before[field as keyof OrderDetails] !== value,
-    ),
-  );
-}
 
 function OrderEditForm({order}: {order: Order}) {
   const {t} = useTranslation();
@@ -58,7 +47,10 @@ function OrderEditForm({order}: {order: Order}) {
 
   const handleSave = form.handleSubmit(values => {
     if (isDirty) {
-      const changes = getChanges(toDetails(defaultValues), toDetails(values));
+      const changes = getChangedFields(
+        toDetails(defaultValues),
+        toDetails(values),
+      );
       const result = dispatch(
         saveMutation({
           type: 'order.update',
@@ -105,11 +97,7 @@ export function OrderEditScreen({route}: ScreenProps<'OrderEdit'>) {
   if (!order) {
     return (
       <Screen title={t('orders.edit.title')}>
-        <EmptyState
-          icon="file-search-outline"
-          title={t('orders.detail.notFound')}
-          message={t('orders.detail.notFoundHint')}
-        />
+        <OrderNotFound />
       </Screen>
     );
   }

@@ -68,16 +68,6 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>) {
   );
   useEffect(() => resetList(requestedFilter), [requestedFilter, resetList]);
 
-  // An empty list has no end to reach. A search requests its own first page.
-  const {hasMore, errorCode, loadMore} = olderOrders;
-  const needsFirstPage =
-    orders.length === 0 && searchText === '' && hasMore && !errorCode;
-  useEffect(() => {
-    if (needsFirstPage) {
-      loadMore();
-    }
-  }, [loadMore, needsFirstPage]);
-
   const handleOpen = useCallback(
     (orderId: string) => navigation.navigate('OrderDetail', {orderId}),
     [navigation],
@@ -143,7 +133,7 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>) {
         getItemType={item => item.type}
         contentContainerStyle={tw`px-4 pb-4`}
         onRefresh={syncNow}
-        onEndReached={errorCode ? undefined : loadMore}
+        onEndReached={olderOrders.errorCode ? undefined : olderOrders.loadMore}
         ListEmptyComponent={
           <EmptyList
             isNarrowed={!isFilterEmpty(filter) || searchText !== ''}
@@ -151,7 +141,12 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>) {
             onClear={() => resetList(NO_FILTER)}
           />
         }
-        ListFooterComponent={<OlderOrdersFooter {...olderOrders} />}
+        ListFooterComponent={
+          <OlderOrdersFooter
+            {...olderOrders}
+            isListEmpty={orders.length === 0}
+          />
+        }
       />
       {statusSheets}
     </TabScreen>

@@ -1,10 +1,4 @@
-import {
-  compareText,
-  getBalance,
-  LIMITS,
-  sumBy,
-  type PaymentMethod,
-} from '@kilau/domain';
+import {compareText, getBalance, LIMITS, sumBy} from '@kilau/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -12,6 +6,8 @@ import {
   Banner,
   BottomSheet,
   Button,
+  ChangeDue,
+  DoubleTapGuard,
   PickerInput,
   TenderInput,
   TenderOutcome,
@@ -50,7 +46,7 @@ export function PaymentSheet({
   const getErrorMessage = useErrorMessage();
   const methodOptions = useMethodOptions();
   const id = useMutationId();
-  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const [changeAmount, setChangeAmount] = useState(0);
   const [errorCode, setErrorCode] = useState<string>();
 
   const orders = useOrders(orderIds)
@@ -58,7 +54,8 @@ export function PaymentSheet({
     .sort((a, b) => compareText(a.createdAt, b.createdAt))
     .slice(0, LIMITS.splitPaymentOrderCount);
   const balance = sumBy(orders, getBalance);
-  const tender = useTender({balance, method});
+  const [initialBalance] = useState(balance);
+  const tender = useTender({balance});
   const isFullPayment = tender.result?.amount === balance;
 
   function handleSave() {
@@ -68,20 +65,38 @@ export function PaymentSheet({
       return;
     }
     const {amount, change} = tender.result;
-    const result = dispatch(payOrders(orders, {id, amount, method}));
+    const result = dispatch(
+      payOrders(orders, {id, amount, method: tender.method}),
+    );
     if (!result.saved) {
       setErrorCode(result.errorCode);
       return;
     }
-    sheetProps.onClose();
-    showToast(
-      change > 0
-        ? t('payments.savedWithChange', {change: format.rupiah(change)})
-        : t('payments.saved'),
-    );
+    if (change > 0) {
+      setChangeAmount(change);
+    } else {
+      sheetProps.onClose();
+      showToast(t('payments.saved'));
+    }
     if (isFullPayment) {
       onPaidInFull?.();
     }
+  }
+
+  // The figure stays until the cashier has counted the change out.
+  if (changeAmount > 0) {
+    return (
+      <BottomSheet
+        {...sheetProps}
+        title={t('payments.saved')}
+        footer={
+          <DoubleTapGuard>
+            <Button title={t('common.done')} onPress={sheetProps.onClose} />
+          </DoubleTapGuard>
+        }>
+        <ChangeDue amount={changeAmount} />
+      </BottomSheet>
+    );
   }
 
   // Another phone's payment can arrive while the sheet is open.
@@ -107,6 +122,9 @@ export function PaymentSheet({
           {errorCode && (
             <Banner tone="danger" message={getErrorMessage(errorCode)} />
           )}
+          {balance !== initialBalance && (
+            <Banner message={t('payments.balanceChanged')} />
+          )}
           <TenderOutcome tender={tender} />
           <Button
             title={(isFullPayment && fullPaymentLabel) || t('payments.save')}
@@ -117,8 +135,8 @@ export function PaymentSheet({
       <PickerInput
         label={t('common.paymentMethod')}
         options={methodOptions}
-        value={method}
-        onChange={setMethod}
+        value={tender.method}
+        onChange={tender.selectMethod}
       />
       <TenderInput tender={tender} />
       {orders.length > 1 && (

@@ -7,6 +7,7 @@ import {
 } from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {
+  Banner,
   BottomSheet,
   Button,
   FormError,
@@ -18,6 +19,7 @@ import {
   type SheetProps,
 } from '../../components';
 import {useFormat} from '../../context';
+import {useLatestOrder} from '../../store/orders/useOrders';
 
 export function RefundSheet({
   order,
@@ -28,6 +30,7 @@ export function RefundSheet({
   const showToast = useToast();
   const methodOptions = useMethodOptions();
   const refundDue = getRefundDue(order);
+  const latestRefundDue = getRefundDue(useLatestOrder(order));
   const payments = getActivePayments(order);
   const {control, handleSave} = useMutationForm({
     defaultValues: {
@@ -48,9 +51,13 @@ export function RefundSheet({
     <BottomSheet
       {...sheetProps}
       title={t('payments.refund.title')}
-      subtitle={`${t('payments.refundDue')} ${format.rupiah(refundDue)}`}
+      subtitle={`${t('payments.refundDue')} ${format.rupiah(latestRefundDue)}`}
       footer={
         <>
+          {/* Saving stays possible, because the money may have left already. */}
+          {latestRefundDue < refundDue && (
+            <Banner message={t('payments.refund.changed')} />
+          )}
           <FormError control={control} />
           <Button title={t('payments.refund.save')} onPress={handleSave} />
         </>

@@ -10,3 +10,8 @@ export function useOrders(orderIds: readonly string[]): Order[] {
     shallowEqual,
   );
 }
+
+/** For a sheet, whose props are fixed when it opens although a sync can change the order. */
+export function useLatestOrder(order: Order): Order {
+  return useAppSelector(state => selectOrderById(state, order.id)) ?? order;
+}

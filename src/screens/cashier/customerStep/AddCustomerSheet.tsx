@@ -1,43 +1,58 @@
-import {useEffect, useState} from 'react';
+import type {Customer} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
-import {Banner, BottomSheet, Button, DiscardSheet} from '../../../components';
-import {CustomerFields} from '../../customers/CustomerFields';
 import {
-  getValuesFromSearch,
-  useCustomerForm,
-} from '../../customers/useCustomerForm';
-import {useCashier} from '../CashierContext';
+  BottomSheet,
+  Button,
+  FormError,
+  useSheetDiscardGuard,
+  type SheetProps,
+} from '../../../components';
+import {CustomerFields} from '../../customers/CustomerFields';
+import {useCustomerForm} from '../../customers/useCustomerForm';
+import {useSetArchived} from '../../customers/useSetArchived';
 
-export function AddCustomerSheet() {
+interface AddCustomerSheetProps extends SheetProps {
+  searchText: string;
+  /** Receives the new customer, or the existing one who was offered instead. */
+  onSelect: (customerId: string) => void;
+}
+
+export function AddCustomerSheet({
+  searchText,
+  onSelect,
+  visible,
+  onClose,
+}: AddCustomerSheetProps) {
   const {t} = useTranslation();
-  const {sheet, setSheet, selectCustomer} = useCashier();
-  const {form, handleSave, saveError, startNewCustomer} = useCustomerForm({
-    onSaved: selectCustomer,
+  const setArchived = useSetArchived();
+  const {customerId, control, isDirty, handleSave} = useCustomerForm({
+    searchText,
+    onSaved: handleSelect,
   });
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const {isDirty} = form.formState;
-  const searchText = sheet?.kind === 'addCustomer' ? sheet.searchText : null;
+  const {requestClose, discardSheet} = useSheetDiscardGuard(isDirty, onClose);
 
-  useEffect(() => {
-    if (searchText !== null) {
-      startNewCustomer(getValuesFromSearch(searchText));
+  function handleSelect(selectedId: string) {
+    onClose();
+    onSelect(selectedId);
+  }
+
+  // An archived customer would be missing from the search at their next visit.
+  function handleSelectDuplicate({id, archived}: Customer) {
+    if (archived) {
+      setArchived(id, false);
     }
-  }, [searchText, startNewCustomer]);
-
-  function handleDiscard() {
-    setIsConfirmingDiscard(false);
-    setSheet(null);
+    handleSelect(id);
   }
 
   return (
     <>
       <BottomSheet
-        visible={searchText !== null}
+        visible={visible}
         title={t('customers.add')}
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : handleDiscard}
+        onClose={requestClose}
         footer={
           <>
-            {saveError && <Banner tone="danger" message={saveError} />}
+            <FormError control={control} />
             <Button
               title={t('cashier.customer.saveAndContinue')}
               trailingIcon="arrow-right"
@@ -46,15 +61,12 @@ export function AddCustomerSheet() {
           </>
         }>
         <CustomerFields
-          control={form.control}
-          onSelectDuplicate={selectCustomer}
+          control={control}
+          customerId={customerId}
+          onSelectDuplicate={handleSelectDuplicate}
         />
       </BottomSheet>
-      <DiscardSheet
-        visible={isConfirmingDiscard}
-        onDiscard={handleDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      {discardSheet}
     </>
   );
 }

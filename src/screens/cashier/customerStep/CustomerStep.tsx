@@ -28,7 +28,7 @@ const MAX_MATCH_COUNT = 30;
 export function CustomerStep() {
   const {t} = useTranslation();
   const {tw} = useTheme();
-  const {selectCustomer, setSheet} = useCashier();
+  const {selectCustomer, addCustomer} = useCashier();
   const [typedText, setTypedText] = useState('');
   const searchText = typedText.trim();
   const recentCustomers = useAppSelector(selectRecentCustomers);
@@ -38,7 +38,7 @@ export function CustomerStep() {
     searchText === ''
       ? [...new Set([...recentCustomers, ...firstMatches])]
       : firstMatches;
-  const handleAdd = () => setSheet({kind: 'addCustomer', searchText});
+  const handleAdd = () => addCustomer(searchText);
 
   const addRow = (
     <ListGroup>

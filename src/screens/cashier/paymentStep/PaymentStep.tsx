@@ -1,5 +1,3 @@
-import type {PaymentMethod} from '@kilau/domain';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -7,6 +5,7 @@ import {
   Banner,
   Button,
   Card,
+  DoubleTapGuard,
   TenderInput,
   TenderOutcome,
   Text,
@@ -24,21 +23,12 @@ export function PaymentStep() {
   const format = useFormat();
   const {total} = useDraftTotals().pricedOrder;
   const {saveDraft, saveError} = useSaveDraft();
-  const [method, setMethod] = useState<PaymentMethod>('cash');
-  const tender = useTender({balance: total, method, allowZero: true});
-
-  function handleMethodChange(selectedMethod: PaymentMethod) {
-    setMethod(selectedMethod);
-    // Banknotes chosen for cash make no sense for a transfer.
-    if (tender.result && tender.result.change > 0) {
-      tender.setText(null);
-    }
-  }
+  const tender = useTender({balance: total, allowZero: true});
 
   function handleSave() {
     if (tender.result) {
-      const {amount} = tender.result;
-      saveDraft(amount === 0 ? null : {amount, method});
+      const {amount, change} = tender.result;
+      saveDraft(amount === 0 ? null : {amount, method: tender.method}, change);
     }
   }
 
@@ -48,12 +38,14 @@ export function PaymentStep() {
         <>
           <TenderOutcome tender={tender} />
           {saveError && <Banner tone="danger" message={saveError} />}
-          <Button
-            icon="check"
-            title={t('cashier.saveOrder')}
-            disabled={!tender.result}
-            onPress={handleSave}
-          />
+          <DoubleTapGuard>
+            <Button
+              icon="check"
+              title={t('cashier.saveOrder')}
+              disabled={!tender.result}
+              onPress={handleSave}
+            />
+          </DoubleTapGuard>
         </>
       }>
       <View style={tw`py-1`}>
@@ -62,7 +54,7 @@ export function PaymentStep() {
         </Text>
         <AmountText align="center">{format.rupiah(total)}</AmountText>
       </View>
-      <MethodTiles value={method} onChange={handleMethodChange} />
+      <MethodTiles value={tender.method} onChange={tender.selectMethod} />
       <Card>
         <TenderInput tender={tender} />
       </Card>

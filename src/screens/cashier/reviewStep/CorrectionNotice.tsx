@@ -3,7 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../../components';
 import {useFormat} from '../../../context';
 
-export function CorrectionNotice({order}: {order: Order}) {
+interface CorrectionNoticeProps {
+  order: Order;
+  correctedTotal: number;
+}
+
+export function CorrectionNotice({
+  order,
+  correctedTotal,
+}: CorrectionNoticeProps) {
   const {t} = useTranslation();
   const format = useFormat();
   const heldAmount = getHeldAmount(order);
@@ -11,6 +19,10 @@ export function CorrectionNotice({order}: {order: Order}) {
     t('cashier.correction.notice', {orderNumber: order.orderNumber}),
     heldAmount > 0 &&
       t('cashier.correction.carried', {amount: format.rupiah(heldAmount)}),
+    heldAmount > correctedTotal &&
+      t('cashier.correction.refund', {
+        amount: format.rupiah(heldAmount - correctedTotal),
+      }),
   ];
   return (
     <Banner tone="primary" message={sentences.filter(Boolean).join(' ')} />

@@ -70,7 +70,12 @@ export function ReviewStep() {
           {actions}
         </>
       }>
-      {correctedOrder && <CorrectionNotice order={correctedOrder} />}
+      {correctedOrder && (
+        <CorrectionNotice
+          order={correctedOrder}
+          correctedTotal={pricedOrder.total}
+        />
+      )}
       <OrderSummary order={pricedOrder} onLinePress={lineEditor.editLine} />
       <Card>
         {correctedOrder && (

@@ -12,7 +12,7 @@ import {
   Text,
 } from '../../../components';
 import {useFormat, useTheme} from '../../../context';
-import {selectActiveServices} from '../../../store/business/selectors';
+import {selectServices} from '../../../store/business/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {contentWidths} from '../../../theme';
 import {useCashier} from '../CashierContext';
@@ -31,7 +31,11 @@ export function ServicesStep() {
   const {width} = useWindowDimensions();
   const {goToStep} = useCashier();
   const {lines, subtotal} = useDraftTotals().pricedOrder;
-  const services = useAppSelector(selectActiveServices);
+  // A service taken off sale keeps its tile while the order has a line of it.
+  const services = useAppSelector(selectServices).filter(
+    service =>
+      service.active || lines.some(line => line.serviceId === service.id),
+  );
   const [searchText, setSearchText] = useState<string | null>(null);
 
   const normalizedText = normalizeSearchText(searchText ?? '');

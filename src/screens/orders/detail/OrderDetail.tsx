@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
+  DoubleTapGuard,
   IconButton,
   OrderSummary,
   Row,
@@ -34,6 +35,8 @@ import {VoidSheet} from './VoidSheet';
 interface OrderDetailProps {
   order: Order;
   isNew: boolean;
+  /** The change due for the payment that a new order was saved with. */
+  changeAmount: number;
   /** True for an order of a branch other than the selected one. */
   isReadOnly: boolean;
 }
@@ -55,7 +58,12 @@ function PendingBanner({orderId}: {orderId: string}) {
   ) : null;
 }
 
-export function OrderDetail({order, isNew, isReadOnly}: OrderDetailProps) {
+export function OrderDetail({
+  order,
+  isNew,
+  changeAmount,
+  isReadOnly,
+}: OrderDetailProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const format = useFormat();
@@ -139,8 +147,10 @@ export function OrderDetail({order, isNew, isReadOnly}: OrderDetailProps) {
           <PendingBanner orderId={order.id} />
         )
       }
-      footer={!isReadOnly && footer}>
-      {isNew && order.status === initialStatus && <SavedCard order={order} />}
+      footer={!isReadOnly && <DoubleTapGuard>{footer}</DoubleTapGuard>}>
+      {isNew && order.status === initialStatus && (
+        <SavedCard order={order} changeAmount={changeAmount} />
+      )}
       <OrderNotices order={order} />
       <StatusTimeline order={order} />
       <CustomerCard

@@ -1,14 +1,19 @@
 import {getShortOrderNumber, type Order} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, IconTile, Row, Text} from '../../../components';
+import {Card, ChangeDue, IconTile, Row, Text} from '../../../components';
 import {useTheme} from '../../../context';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsMessageOffered} from '../../../store/messages/selectors';
 import {SendButtons} from '../../messages/SendButtons';
 
+interface SavedCardProps {
+  order: Order;
+  changeAmount: number;
+}
+
 /** Offers the message in place, because a sheet would add a tap to every order. */
-export function SavedCard({order}: {order: Order}) {
+export function SavedCard({order, changeAmount}: SavedCardProps) {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const isOffered = useAppSelector(state =>
@@ -33,6 +38,7 @@ export function SavedCard({order}: {order: Order}) {
           </Text>
         </View>
       </Row>
+      {changeAmount > 0 && <ChangeDue amount={changeAmount} />}
       {showsOffer && <SendButtons order={order} status="received" />}
     </Card>
   );

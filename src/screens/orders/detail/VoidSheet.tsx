@@ -9,6 +9,7 @@ import {
   type SheetProps,
 } from '../../../components';
 import {useFormat} from '../../../context';
+import {useLatestOrder} from '../../../store/orders/useOrders';
 
 interface VoidSheetProps extends SheetProps {
   order: Order;
@@ -30,7 +31,7 @@ export function VoidSheet({order, onVoided, visible, onClose}: VoidSheetProps) {
     },
   });
   const {requestClose, discardSheet} = useSheetDiscardGuard(isDirty, onClose);
-  const heldAmount = getHeldAmount(order);
+  const heldAmount = getHeldAmount(useLatestOrder(order));
 
   return (
     <>
