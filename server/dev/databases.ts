@@ -39,14 +39,12 @@ export interface TemporaryDatabase {
   drop(): Promise<void>;
 }
 
-export async function createDatabaseIfMissing(name: string): Promise<void> {
+export async function hasDatabase(name: string): Promise<boolean> {
   const {rowCount} = await queryCluster(
     'SELECT FROM pg_database WHERE datname = $1',
     [name],
   );
-  if (rowCount === 0) {
-    await queryCluster(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
-  }
+  return rowCount === 1;
 }
 
 export async function dropDatabase(name: string): Promise<void> {

@@ -4,8 +4,8 @@ import {listenUntilSignal} from '../src/listen';
 import type {Mailer} from '../src/mail/mailer';
 import {migrateDatabase} from '../src/migrations';
 import {createDevelopmentConfig} from './config';
-import {createDatabaseIfMissing, getDatabaseUrl} from './databases';
-import {seedDemoShop} from './seed';
+import {getDatabaseUrl, hasDatabase} from './databases';
+import {createDemoDatabase} from './seed';
 
 const printingMailer: Mailer = {
   async sendMail({to, subject, text}) {
@@ -16,7 +16,9 @@ const printingMailer: Mailer = {
 await runCommand(async () => {
   const databaseName = process.env.DEV_DATABASE_NAME || 'kilau_dev';
   const databaseUrl = getDatabaseUrl(databaseName);
-  await createDatabaseIfMissing(databaseName);
+  if (!(await hasDatabase(databaseName))) {
+    await createDemoDatabase(databaseName);
+  }
   await migrateDatabase(databaseUrl);
 
   const app = await buildApp({
@@ -26,7 +28,6 @@ await runCommand(async () => {
     }),
     mailer: printingMailer,
   });
-  await seedDemoShop(app);
   const address = await listenUntilSignal(app);
   console.log(`API listening at ${address}`);
 });
