@@ -8,6 +8,12 @@ import {ERROR_CODES} from '../errors';
 
 /** Lower case, so that an id compares equal to what PostgreSQL returns. */
 export const idSchema = z.guid().toLowerCase();
+/** A filter in a query string, where `branchId=` means the same as no filter. */
+export const idFilterSchema = idSchema
+  .or(z.literal(''))
+  .transform(id => id || undefined)
+  .optional();
+
 export const idParamsSchema = z.object({id: idSchema});
 export const noContentSchema = z.undefined().describe('No content');
 
@@ -31,7 +37,7 @@ export function createTextSchema(maxLength: number) {
   );
 }
 
-export const errorCodeSchema = z.enum(ERROR_CODES).meta({id: 'ErrorCode'});
+const errorCodeSchema = z.enum(ERROR_CODES).meta({id: 'ErrorCode'});
 
 export const errorSchema = z
   .object({statusCode: z.int(), code: errorCodeSchema, message: z.string()})

@@ -45,6 +45,14 @@ describe('a file as an owner saves it', () => {
       'Indonesian headers in another case and order',
       'ALAMAT,no. hp,Nama Pelanggan\nJl. Kemang 18,081234567890,Sari',
     ],
+    [
+      'alternatives in its headers',
+      CLEAN_FILE.replace('name,phone', 'Nama / Name,No. Telepon / WA'),
+    ],
+    [
+      "another person's name in a second column",
+      'Nama,Nama Pelanggan,HP,Alamat\nBudi,Sari,081234567890,Jl. Kemang 18',
+    ],
     ['semicolons', 'Nama;No HP;Alamat\r\nSari;081234567890;Jl. Kemang 18\r\n'],
     [
       'a title above the header',

@@ -55,6 +55,46 @@ it('reads days and hours from one estimate column', async () => {
   ]);
 });
 
+it.each(['Estimasi (jam)', 'Durasi (Jam)', 'Lama/jam'])(
+  'reads the column %s as hours, not days',
+  async title => {
+    await importFile(`Nama;Harga;Satuan;${title}\nEkspres;14000;kg;24`);
+
+    expect(await listServices()).toMatchObject([{turnaroundHours: 24}]);
+  },
+);
+
+it('accepts a price of 500', async () => {
+  await importFile(`${HEADER}Plastik;500;pcs`);
+
+  expect(await listServices()).toMatchObject([{price: 500}]);
+});
+
+it('refuses 125 in a file whose prices lost their thousands', async () => {
+  const result = await importFile(`${HEADER}Karpet;125;pcs\nCuci;7;kg`);
+
+  expect(result.errors).toMatchObject([
+    {errorCode: 'price_too_low', value: '125'},
+    {errorCode: 'price_too_low', value: '7'},
+  ]);
+});
+
+it('reports a name that the file repeats with another price', async () => {
+  const result = await importFile(
+    `${HEADER}Cuci;7000;kg;3 hari\nCuci;14000;kg;6 jam`,
+  );
+
+  expect(result.errors).toEqual([
+    {rowNumber: 3, errorCode: 'conflicting_price', value: 'Cuci'},
+  ]);
+});
+
+it('skips a row that the file repeats with the same price', async () => {
+  const result = await importFile(`${HEADER}Cuci;7000;kg\nCUCI;7.000;kg`);
+
+  expect(result).toMatchObject({createdCount: 1, skippedCount: 1});
+});
+
 it('reads a minimum weight with a decimal comma', async () => {
   await importFile(`${HEADER}Cuci;7000;kg;;2,5 kg`);
 

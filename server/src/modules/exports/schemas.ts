@@ -1,6 +1,6 @@
 import {LANGUAGES} from '@kilau/domain';
 import {z} from 'zod';
-import {idSchema} from '../../schemas/common';
+import {idFilterSchema} from '../../schemas/common';
 import {queryDateSchema} from '../../schemas/paging';
 
 export const exportParamsSchema = z.object({
@@ -29,6 +29,6 @@ export const exportQuerySchema = z.object({
     .describe("The business's language when omitted"),
   from: queryDateSchema.optional().describe(RANGE_DESCRIPTION),
   to: queryDateSchema.optional().describe(RANGE_DESCRIPTION),
-  branch: idSchema.optional().describe('All branches when omitted'),
+  branch: idFilterSchema.describe('All branches when omitted'),
 });
 export type ExportQuery = z.output<typeof exportQuerySchema>;

@@ -16,11 +16,6 @@ const PHONE_WORDS = [
   'HP',
   'WA',
   'WhatsApp',
-  'HP/WA',
-  'WA/HP',
-  'Telp/HP',
-  'HP/Telp',
-  'Telp/WA',
   'Handphone',
   'Ponsel',
   'Telepon',
@@ -31,14 +26,14 @@ const PHONE_WORDS = [
 
 export const CUSTOMER_COLUMN_TITLES: ColumnTitles = {
   name: [
-    'Nama',
-    'Name',
     'Nama pelanggan',
     'Nama lengkap',
     'Nama konsumen',
     'Nama customer',
     'Customer name',
     'Full name',
+    'Nama',
+    'Name',
     'Pelanggan',
     'Konsumen',
     'Customer',
@@ -60,6 +55,8 @@ export const CUSTOMER_COLUMN_TITLES: ColumnTitles = {
     'Telephone',
     'Tel',
     'Kontak',
+    'No kontak',
+    'Nomor kontak',
   ],
   address: [
     'Alamat',

@@ -14,11 +14,20 @@ export interface Header {
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SEARCH_COLUMN_COUNT = 100;
 
-/** `No. HP`, `no_hp` and `NO HP (wajib)` all give `nohp`. */
-export function normalizeTitle(title: string): string {
-  return normalizeSearchText(title.normalize('NFKC'))
-    .replace(/ ?\(.*/, '')
-    .replace(/[^a-z0-9]/g, '');
+/**
+ * A remark in parentheses, or an alternative after a slash. A unit of hours is
+ * no remark: without it, `Estimasi (jam)` would be read as days.
+ */
+const TITLE_SUFFIX_PATTERN = /[(/](?! ?(dalam |in )?(jam|hours?)\)?$).*/is;
+
+/** Keeps the letters and digits of `text`, in lower case and without accents. */
+export function toKeyword(text: string): string {
+  return normalizeSearchText(text.normalize('NFKC')).replace(/[^a-z0-9]/g, '');
+}
+
+/** `No. HP`, `no_hp`, `No HP / WA` and `NO HP (wajib)` all give `nohp`. */
+function normalizeTitle(title: string): string {
+  return toKeyword(title.replace(TITLE_SUFFIX_PATTERN, ''));
 }
 
 /** Returns the first of the candidates that name the most fields. */

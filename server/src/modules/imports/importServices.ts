@@ -6,7 +6,10 @@ import type {ParsedTable} from './parseRows';
 import {planImport} from './planImport';
 import type {ImportedService} from './serviceColumns';
 
-function getServiceKey({name, unit}: Pick<Service, 'name' | 'unit'>): string {
+export function getServiceKey({
+  name,
+  unit,
+}: Pick<Service, 'name' | 'unit'>): string {
   return `${unit} ${normalizeSearchText(name)}`;
 }
 

@@ -8,13 +8,14 @@ import {CUSTOMER_COLUMN_TITLES, parseCustomer} from './customerColumns';
 import {importCustomers} from './importCustomers';
 import {importServices} from './importServices';
 import {parseRows} from './parseRows';
+import {parseServiceRows} from './parseServiceRows';
 import {readTable} from './readTable';
 import {
   customerImportSchema,
   importQuerySchema,
   serviceImportSchema,
 } from './schemas';
-import {getServiceColumnTitles, parseService} from './serviceColumns';
+import {getServiceColumnTitles} from './serviceColumns';
 
 const DESCRIPTION =
   'The body is multipart/form-data with a CSV or XLSX `file`.';
@@ -78,9 +79,7 @@ export const importRoutes: FastifyPluginAsyncZod = async app => {
         'price',
         'unit',
       ]);
-      const parsedTable = parseRows(table, readCell =>
-        parseService(readCell, branches),
-      );
+      const parsedTable = parseServiceRows(table, branches);
       return app.database.runAsOwner(
         request.user,
         dryRun ? 'read' : 'write',

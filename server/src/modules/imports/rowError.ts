@@ -12,6 +12,7 @@ export const ROW_ERROR_CODES = [
   'invalid_price',
   'price_too_low',
   'price_too_high',
+  'conflicting_price',
   'unit_missing',
   'invalid_unit',
   'invalid_turnaround',

@@ -7,23 +7,36 @@ import {
   validateTurnaroundHours,
   validateUnitPrice,
   type Branch,
+  type Service,
   type Unit,
 } from '@kilau/domain';
 import type {NewService} from '../services/schemas';
-import {normalizeTitle, type ColumnTitles} from './header';
+import {toKeyword, type ColumnTitles} from './header';
 import {parseName, parseYesNo} from './parseCells';
 import type {CellReader} from './parseRows';
 import {RowError} from './rowError';
 
-export type ImportedService = NewService & {turnaroundHours: number | null};
-type PricedBranch = Pick<Branch, 'id' | 'branchCode'>;
+export type ImportedService = NewService &
+  Pick<Service, 'branchPrices' | 'turnaroundHours'>;
+export type PricedBranch = Pick<Branch, 'id' | 'branchCode'>;
+
+const DURATION_WORDS = [
+  'Estimasi',
+  'Estimasi selesai',
+  'Lama pengerjaan',
+  'Waktu pengerjaan',
+  'Lama',
+  'Durasi',
+  'Duration',
+  'Turnaround',
+];
 
 const COLUMN_TITLES: ColumnTitles = {
   name: [
-    'Nama',
-    'Name',
     'Nama layanan',
     'Service name',
+    'Nama',
+    'Name',
     'Layanan',
     'Service',
     'Jenis layanan',
@@ -47,13 +60,8 @@ const COLUMN_TITLES: ColumnTitles = {
   ],
   unit: ['Satuan', 'Unit', 'Pricing unit', 'Per'],
   days: [
-    'Estimasi hari',
     'Estimated days',
-    'Estimasi',
-    'Lama pengerjaan',
-    'Waktu pengerjaan',
-    'Lama',
-    'Durasi',
+    ...DURATION_WORDS.flatMap(word => [`${word} hari`, `${word} days`, word]),
     'Hari',
     'Days',
     'Est days',
@@ -61,8 +69,7 @@ const COLUMN_TITLES: ColumnTitles = {
   hours: [
     'Jam ekspres',
     'Express hours',
-    'Turnaround hours',
-    'Estimasi jam',
+    ...DURATION_WORDS.flatMap(word => [`${word} jam`, `${word} hours`]),
     'Jam',
     'Hours',
   ],
@@ -89,8 +96,6 @@ const UNIT_PATTERNS: [Unit, RegExp][] = [
 ];
 
 const DEFAULT_ESTIMATED_DAYS = 2;
-/** The smallest coin. An English spreadsheet stores a typed `7.000` as 7. */
-const MIN_PLAUSIBLE_PRICE = 100;
 
 /** A branch's own price is in a column such as `Harga BR2`. */
 export function getServiceColumnTitles(branches: PricedBranch[]): ColumnTitles {
@@ -132,9 +137,6 @@ function parsePrice(text: string): number {
   if (price === null) {
     throw new RowError('invalid_price', text);
   }
-  if (price > 0 && price < MIN_PLAUSIBLE_PRICE) {
-    throw new RowError('price_too_low', text);
-  }
   if (validateUnitPrice(price)) {
     throw new RowError('price_too_high', text);
   }
@@ -142,7 +144,7 @@ function parsePrice(text: string): number {
 }
 
 function parseUnit(text: string): Unit {
-  const word = normalizeTitle(text).replace(/^per/, '');
+  const word = toKeyword(text.replace(/\(.*/, '')).replace(/^per/, '');
   const [unit] = UNIT_PATTERNS.find(([, pattern]) => pattern.test(word)) ?? [];
   if (!unit) {
     throw new RowError(text === '' ? 'unit_missing' : 'invalid_unit', text);
