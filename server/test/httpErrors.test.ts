@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {afterAll, describe, expect, it} from 'vitest';
 import {
   buildAppForTest,
@@ -63,6 +64,21 @@ describe('an invalid request', () => {
 
     expect(response.json()).toMatchObject({statusCode: 404, code: 'not_found'});
   });
+});
+
+describe('a request without a body', () => {
+  it.each(['application/json', 'application/x-www-form-urlencoded'])(
+    'may name the content type %s',
+    async contentType => {
+      const response = await owner.send({
+        method: 'PUT',
+        url: `/devices/${randomUUID()}`,
+        headers: {'content-type': contentType},
+      });
+
+      expect(response.statusCode).toBe(200);
+    },
+  );
 });
 
 describe('a browser preflight', () => {

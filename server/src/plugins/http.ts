@@ -18,6 +18,13 @@ export const httpPlugin = fastifyPlugin(async app => {
     threshold: 4_096,
     globalDecompression: false,
   });
+  // Many clients name a content type on every request, also on a PUT or DELETE
+  // without a body, where Fastify would refuse the empty content.
+  app.addHook('onRequest', async ({raw: {headers}}) => {
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+      delete headers['content-type'];
+    }
+  });
   // A route opts in with `config: {rateLimit: {}}`.
   await app.register(fastifyRateLimit, {
     global: false,
