@@ -41,6 +41,18 @@ describe('configuration', () => {
     );
   });
 
+  it('refuses SMTP_URL without a sender', () => {
+    const SMTP_URL = 'smtps://smtp.example.test';
+
+    expect(() => loadConfig({...environment, SMTP_URL})).toThrow('MAIL_FROM');
+  });
+
+  it('refuses a hop count as TRUST_PROXY', () => {
+    expect(() => loadConfig({...environment, TRUST_PROXY: '1'})).toThrow(
+      'CIDR ranges',
+    );
+  });
+
   it('treats an empty variable as unset', () => {
     expect(loadConfig({...environment, SMTP_URL: ''}).smtpUrl).toBeUndefined();
   });
