@@ -23,8 +23,13 @@ BEGIN
     IF NOT pg_has_role(current_user, role_name, required_privilege) THEN
       BEGIN
         EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
-      EXCEPTION WHEN unique_violation THEN
-        NULL;
+      EXCEPTION
+        WHEN unique_violation THEN
+          NULL;
+        -- From PostgreSQL 16, CREATEROLE covers only the account's own roles.
+        WHEN insufficient_privilege THEN
+          RAISE 'Another account created role %. As a superuser, run: GRANT kilau_member, kilau_guest TO %',
+            role_name, quote_ident(current_user);
       END;
     END IF;
   END LOOP;

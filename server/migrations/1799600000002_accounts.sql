@@ -52,9 +52,14 @@ ALTER TABLE password_resets ENABLE ROW LEVEL SECURITY;
 ALTER TABLE attempt_counters ENABLE ROW LEVEL SECURITY;
 
 -- Credentials are looked up before anyone is identified; members have no grant.
-GRANT SELECT, INSERT, UPDATE, DELETE
+GRANT SELECT, INSERT, DELETE
   ON users, sessions, refresh_tokens, password_resets, attempt_counters
   TO kilau_guest;
+GRANT UPDATE (password_hash) ON users TO kilau_guest;
+GRANT UPDATE (expires_at) ON sessions TO kilau_guest;
+GRANT UPDATE (is_used) ON refresh_tokens TO kilau_guest;
+GRANT UPDATE (code_hash, expires_at) ON password_resets TO kilau_guest;
+GRANT UPDATE (attempt_count) ON attempt_counters TO kilau_guest;
 CREATE POLICY guest_access ON users TO kilau_guest USING (true);
 CREATE POLICY guest_access ON sessions TO kilau_guest USING (true);
 CREATE POLICY guest_access ON refresh_tokens TO kilau_guest USING (true);

@@ -156,6 +156,15 @@ describe('the member role without a context', () => {
 });
 
 describe('the guest role', () => {
+  it.each([
+    'UPDATE users SET email = email WHERE false',
+    'UPDATE sessions SET user_id = user_id WHERE false',
+  ])('is refused %s', async statement => {
+    await expect(
+      app.database.runAsGuest(({client}) => client.query(statement)),
+    ).rejects.toMatchObject(INSUFFICIENT_PRIVILEGE);
+  });
+
   it.each(['businesses', 'branches', 'members', 'invites'])(
     'reads no %s',
     async table => {
