@@ -59,7 +59,7 @@ describe('changing the password', () => {
     });
   });
 
-  it("ends another phone's session and keeps this one", async () => {
+  it("ends another phone's session", async () => {
     const user = await createUser(app);
     const {accessToken} = (await signIn(user, user.password)).json();
 
@@ -68,6 +68,13 @@ describe('changing the password', () => {
     expect(
       (await createApiClient(app, accessToken).get('/me')).statusCode,
     ).toBe(401);
+  });
+
+  it("keeps this phone's session", async () => {
+    const user = await createUser(app);
+
+    await changePassword(user);
+
     expect((await user.get('/me')).statusCode).toBe(200);
   });
 });

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, describe, expect, it} from 'vitest';
+import pg from 'pg';
+import {afterAll, describe, expect, it, onTestFinished} from 'vitest';
 import {hashSecret} from '../src/modules/auth/secrets';
 import {
   buildAppForTest,
@@ -7,6 +8,7 @@ import {
   createApiClient,
   createUser,
   queryAsTableOwner,
+  waitUntilBlocking,
   type TestUser,
 } from './support';
 
@@ -148,6 +150,23 @@ describe('sign-in', () => {
     const response = await signIn(user.email, user.password);
 
     expect(response.statusCode).toBe(200);
+  });
+
+  it('refuses a password that is replaced while it is being verified', async () => {
+    const user = await createUser(app);
+    const reset = new pg.Client(app.config.databaseUrl);
+    await reset.connect();
+    onTestFinished(() => reset.end());
+    await reset.query('BEGIN');
+    await reset.query("UPDATE users SET password_hash = '' WHERE email = $1", [
+      user.email,
+    ]);
+    const response = signIn(user.email, user.password);
+    await waitUntilBlocking(reset);
+
+    await reset.query('COMMIT');
+
+    expect((await response).statusCode).toBe(401);
   });
 
   it('limits the requests of one IP address across accounts', async () => {

@@ -141,13 +141,19 @@ describe('redeeming an invite', () => {
     expect(response.json().code).toBe('too_many_attempts');
   });
 
-  it('leaves the code unused when the user is already a member', async () => {
+  it('refuses a user who is already a member', async () => {
     const owner = await createOwner(app);
-    const inviteCode = await createInviteCode(owner);
 
-    const response = await redeem(owner, inviteCode);
+    const response = await redeem(owner, await createInviteCode(owner));
 
     expect(response.json().code).toBe('already_member');
+  });
+
+  it('leaves the code unused when the user is already a member', async () => {
+    const owner = await createOwner(app);
+
+    await redeem(owner, await createInviteCode(owner));
+
     expect((await owner.get('/invites')).json().invites).toHaveLength(1);
   });
 

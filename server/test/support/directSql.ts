@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {vi} from 'vitest';
 import type {TestMember, TestUser} from './builders';
 
 /** Runs SQL under the member role and the member's context, with no route. */
@@ -25,4 +26,18 @@ export async function queryAsTableOwner(
   } finally {
     await client.end();
   }
+}
+
+/** Waits until a statement waits for a lock of `client`, and returns its process id. */
+export function waitUntilBlocking(client: pg.Client): Promise<number> {
+  return vi.waitUntil(
+    async () => {
+      const {rows} = await client.query<{pid: number}>(
+        `SELECT pid FROM pg_locks
+         WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
+      );
+      return rows[0]?.pid;
+    },
+    {timeout: 30_000},
+  );
 }
