@@ -5,4 +5,5 @@ export {
   type Activity,
   type ActivityEntry,
   type ActivityKind,
+  type StaffActivityKind,
 } from './types';

@@ -42,7 +42,7 @@ export function createDrawerClosing({
   };
 }
 
-export function isCloseEvent(event: DrawerEvent): event is DrawerCloseEvent {
+function isCloseEvent(event: DrawerEvent): event is DrawerCloseEvent {
   return event.closing !== null;
 }
 

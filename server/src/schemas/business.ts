@@ -17,7 +17,7 @@ import {z} from 'zod';
 
 // Response schemas. Each is a named component of openapi.json.
 
-export const versionedRecordSchema = z.object({
+const versionedRecordSchema = z.object({
   id: z.string(),
   version: z.number(),
 });

@@ -1,7 +1,7 @@
 import {
   createStaffActivity,
   type Member,
-  type ActivityKind,
+  type StaffActivityKind,
 } from '@kilau/domain';
 import type {Transaction} from '../../database/connection';
 import type {CurrentMember} from '../../database/database';
@@ -12,7 +12,7 @@ import {getBranch} from '../branches/repository';
 export async function recordStaffChange(
   transaction: Transaction,
   author: CurrentMember,
-  kind: Extract<ActivityKind, `staff${string}`>,
+  kind: StaffActivityKind,
   member: Pick<Member, 'branchId' | 'displayName'>,
 ): Promise<void> {
   if (member.branchId === null) {
