@@ -94,6 +94,13 @@ describe('an order', () => {
     expect((await openPage()).rawPayload.length).toBeLessThan(30_000);
   });
 
+  it('is found by a token in upper case', async () => {
+    trackingToken = trackingToken.toUpperCase();
+    await shop.phone.saveOrder({trackingToken});
+
+    expect((await openPage()).statusCode).toBe(200);
+  });
+
   it('is not indexed', async () => {
     await shop.phone.saveOrder({trackingToken});
 

@@ -8,7 +8,7 @@ import {ERROR_CODES} from '../errors';
 
 /** Lower case, so that an id compares equal to what PostgreSQL returns. */
 export const idSchema = z.guid().toLowerCase();
-/** A filter in a query string, where `branchId=` means the same as no filter. */
+/** An optional id in a query string, where `branchId=` is the same as none. */
 export const idFilterSchema = idSchema
   .or(z.literal(''))
   .transform(id => id || undefined)

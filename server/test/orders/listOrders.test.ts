@@ -79,15 +79,20 @@ describe('filters', async () => {
   });
 });
 
-it('a renamed customer is not found by the previous name', async () => {
-  const {owner, phone, customerId} = await createShop(app);
-  await phone.saveOrder({note: 'order'});
+it.each([
+  ['dewi', []],
+  ['ratna', ['order']],
+])(
+  'after Dewi is renamed Ratna, %s finds %j',
+  async (search, expectedNotes) => {
+    const {owner, phone, customerId} = await createShop(app);
+    await phone.saveOrder({note: 'order'});
 
-  await phone.save('customer.update', {customerId, changes: {name: 'Ratna'}});
+    await phone.save('customer.update', {customerId, changes: {name: 'Ratna'}});
 
-  expect(await listNotes(owner, {search: 'dewi'})).toEqual([]);
-  expect(await listNotes(owner, {search: 'ratna'})).toEqual(['order']);
-});
+    expect(await listNotes(owner, {search})).toEqual(expectedNotes);
+  },
+);
 
 it("a page includes each order's customer once", async () => {
   const {owner, phone} = await createShop(app);

@@ -114,6 +114,10 @@ describe('a business with two branches', async () => {
     });
   });
 
+  it('is reported as a whole when `branch` is empty', async () => {
+    expect((await phone.getReport({branch: ''})).orderCount).toBe(2);
+  });
+
   it('can be reported for one branch', async () => {
     expect(await phone.getReport({branch: branch.id})).toMatchObject({
       revenueReceived: 30_000,

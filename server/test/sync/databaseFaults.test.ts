@@ -6,6 +6,7 @@ import {
   createShop,
   queryAsTableOwner,
   terminateConnections,
+  waitUntilBlocking,
 } from '../support';
 
 it('a connection terminated in the middle of a push loses and duplicates nothing', async () => {
@@ -17,16 +18,8 @@ it('a connection terminated in the middle of a push loses and duplicates nothing
   await blocker.connect();
   await blocker.query('BEGIN; LOCK applied_mutations IN SHARE MODE');
   const interruptedPush = owner.post('/sync/push', {mutations});
-  await vi.waitUntil(
-    async () => {
-      const {rowCount} = await blocker.query(
-        `SELECT pg_terminate_backend(pid) FROM pg_locks
-         WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))`,
-      );
-      return rowCount;
-    },
-    {timeout: 30_000},
-  );
+  const processId = await waitUntilBlocking(blocker);
+  await blocker.query('SELECT pg_terminate_backend($1)', [processId]);
   expect((await interruptedPush).statusCode).toBeGreaterThanOrEqual(500);
   await blocker.end();
 

@@ -36,6 +36,7 @@ describe('one bad record does not block the queue', () => {
       'a time that PostgreSQL cannot store',
       {occurredAt: '0000-01-01T00:00:00Z'},
     ],
+    ['a time before 1970', {occurredAt: '1900-01-01T00:00:00Z'}],
   ])('when it has %s', async (_description, fields) => {
     const {phone} = await createShop(app);
 

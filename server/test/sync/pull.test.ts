@@ -79,14 +79,20 @@ describe('a first pull', () => {
     });
   });
 
-  it('brings no orders without a branch', async () => {
-    const {owner, phone} = await createShop(app);
-    await phone.saveOrder();
+  it.each(['/sync/pull', '/sync/pull?since=&branchId='])(
+    'brings no orders for %s',
+    async url => {
+      const {owner, phone} = await createShop(app);
+      await phone.saveOrder();
 
-    const response = await owner.get('/sync/pull');
+      const response = await owner.get(url);
 
-    expect(response.json()).toMatchObject({customers: {length: 1}, orders: []});
-  });
+      expect(response.json()).toMatchObject({
+        customers: {length: 1},
+        orders: [],
+      });
+    },
+  );
 
   it('omits only the settled orders older than 35 days', async () => {
     const shop = await createShop(app);

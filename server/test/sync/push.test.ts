@@ -77,14 +77,17 @@ describe('a new order', () => {
     expect((await phone.getOrder(id)).businessDate).toBe('2026-09-15');
   });
 
-  it('is not dated in the future by a wrong clock', async () => {
-    const {phone} = await createShop(app);
+  it.each(['2999-01-01T00:00:00Z', '9999-12-31T23:59:59-07:00'])(
+    'is not dated in the future by a clock at %s',
+    async occurredAt => {
+      const {phone} = await createShop(app);
 
-    const id = await phone.saveOrder({}, {occurredAt: '2999-01-01T00:00:00Z'});
+      const id = await phone.saveOrder({}, {occurredAt});
 
-    const {createdAt} = await phone.getOrder(id);
-    expect(Date.parse(createdAt)).toBeLessThanOrEqual(Date.now());
-  });
+      const {createdAt} = await phone.getOrder(id);
+      expect(Date.parse(createdAt)).toBeLessThanOrEqual(Date.now());
+    },
+  );
 
   it('is accepted with the number that a cloned phone already used', async () => {
     const {phone} = await createShop(app);
@@ -93,6 +96,15 @@ describe('a new order', () => {
     const id = await phone.saveOrder({orderNumber: 'BR1-20260915-0007'});
 
     expect((await phone.getOrder(id)).orderNumber).toBe('BR1-20260915-0007');
+  });
+
+  it('is accepted with an id in upper case, which its result repeats', async () => {
+    const {phone} = await createShop(app);
+    const id = createTestId().toUpperCase();
+
+    const {results} = await phone.push(phone.buildOrder({}, {id}));
+
+    expect(results).toEqual([{id, syncState: 'synced'}]);
   });
 
   it('is accepted when its note ends in half an emoji', async () => {
@@ -127,6 +139,16 @@ describe('a resent mutation', () => {
     const secondResponse = await phone.push(order);
 
     expect(secondResponse).toEqual(firstResponse);
+  });
+
+  it('is synced even if the server would now refuse its shape', async () => {
+    const {phone} = await createShop(app);
+    const order = phone.buildOrder();
+    await phone.push(order);
+
+    const {results} = await phone.push({...order, payload: null});
+
+    expect(results).toMatchObject([{syncState: 'synced'}]);
   });
 
   it('does not undo a later edit', async () => {

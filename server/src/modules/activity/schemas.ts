@@ -1,6 +1,6 @@
 import {ACTIVITY_KINDS, type ActivityEntry} from '@kilau/domain';
 import {z} from 'zod';
-import {idSchema} from '../../schemas/common';
+import {idFilterSchema} from '../../schemas/common';
 import {
   pageCursorSchema,
   pageLimitSchema,
@@ -8,8 +8,8 @@ import {
 } from '../../schemas/paging';
 
 export const activityQuerySchema = z.object({
-  branchId: idSchema.optional(),
-  memberId: idSchema.optional().describe('The author'),
+  branchId: idFilterSchema,
+  memberId: idFilterSchema.describe('The author'),
   kind: z.enum(ACTIVITY_KINDS).optional(),
   from: queryDateSchema.optional(),
   to: queryDateSchema.optional(),

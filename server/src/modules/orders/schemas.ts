@@ -1,7 +1,7 @@
 import {LIMITS, ORDER_STATUSES, PAYMENT_STATES} from '@kilau/domain';
 import {z} from 'zod';
 import {customerSchema} from '../../schemas/business';
-import {createTextSchema, idSchema} from '../../schemas/common';
+import {createTextSchema, idFilterSchema} from '../../schemas/common';
 import {
   pageCursorSchema,
   pageLimitSchema,
@@ -10,8 +10,8 @@ import {
 import {orderSchema} from './recordSchemas';
 
 export const orderQuerySchema = z.object({
-  branchId: idSchema.optional(),
-  customerId: idSchema.optional(),
+  branchId: idFilterSchema,
+  customerId: idFilterSchema,
   status: z.enum(ORDER_STATUSES).optional(),
   paymentState: z
     .enum([...PAYMENT_STATES, 'outstanding'])

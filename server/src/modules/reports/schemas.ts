@@ -7,7 +7,7 @@ import {
   type Report,
 } from '@kilau/domain';
 import {z} from 'zod';
-import {idSchema} from '../../schemas/common';
+import {idFilterSchema} from '../../schemas/common';
 import {
   pageCursorSchema,
   pageLimitSchema,
@@ -19,7 +19,7 @@ export const reportQuerySchema = z
   .object({
     from: queryDateSchema,
     to: queryDateSchema,
-    branch: idSchema.optional().describe('All branches when omitted'),
+    branch: idFilterSchema.describe('All branches when omitted'),
   })
   .refine(({from, to}) => from <= to, {
     path: ['to'],

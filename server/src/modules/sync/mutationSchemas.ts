@@ -12,11 +12,7 @@ import {
   type MutationType,
 } from '@kilau/domain';
 import {z} from 'zod';
-
-/** Lowercase only, because PostgreSQL returns a uuid in that form. */
-const recordIdSchema = z
-  .string()
-  .regex(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/);
+import {idSchema} from '../../schemas/common';
 
 /**
  * PostgreSQL stores neither U+0000 nor an unpaired surrogate. The latter is
@@ -27,8 +23,10 @@ const textSchema = z
   .refine(text => !text.includes('\0'), 'Text must not contain U+0000')
   .overwrite(text => text.replace(/\p{Surrogate}/gu, '\uFFFD'));
 
+/** From 1970, because no report or export reaches an earlier date. */
 const timestampSchema = z.iso
   .datetime({offset: true, abort: true})
+  .refine(timestamp => Date.parse(timestamp) >= 0, 'Expected a time from 1970')
   .overwrite(timestamp => new Date(timestamp).toISOString());
 
 const methodSchema = z.enum(PAYMENT_METHODS);
@@ -42,8 +40,8 @@ export const roundingSchema = z
   .meta({id: 'Rounding'});
 
 const orderLineSchema = z.object({
-  id: recordIdSchema,
-  serviceId: recordIdSchema,
+  id: idSchema,
+  serviceId: idSchema,
   serviceName: textSchema,
   unit: z.enum(UNITS),
   quantity: z.number(),
@@ -56,8 +54,8 @@ const orderLineSchema = z.object({
 
 const orderInputSchema = z.object({
   orderNumber: textSchema,
-  branchId: recordIdSchema,
-  customerId: recordIdSchema,
+  branchId: idSchema,
+  customerId: idSchema,
   lines: z.array(orderLineSchema),
   discount: discountSchema,
   rounding: roundingSchema,
@@ -67,7 +65,7 @@ const orderInputSchema = z.object({
   total: z.int(),
   dueDate: z.iso.date(),
   note: textSchema,
-  trackingToken: textSchema,
+  trackingToken: z.string().toLowerCase(),
   dueAt: timestampSchema.nullish(),
   pieceCount: z.int().nullish(),
   fragrance: textSchema.nullish(),
@@ -90,31 +88,31 @@ const customerFieldsSchema = z.object({
 });
 
 const paymentInputSchema = z.object({
-  id: recordIdSchema,
+  id: idSchema,
   amount: z.int(),
   method: methodSchema,
 });
 
 const orderAmountSchema = z.object({
-  orderId: recordIdSchema,
+  orderId: idSchema,
   amount: z.int(),
   method: methodSchema,
 });
 
 const drawerInputSchema = z.object({
-  branchId: recordIdSchema,
+  branchId: idSchema,
   amount: z.int(),
   note: textSchema,
 });
 
 export const drawerClosingSchema = z
   .object({
-    openingId: recordIdSchema,
+    openingId: idSchema,
     openingFloat: z.int(),
     expectedAmount: z.int(),
     entries: z.array(
       z.object({
-        id: recordIdSchema,
+        id: idSchema,
         kind: z.enum(CASH_ENTRY_KINDS),
         amount: z.int(),
       }),
@@ -127,9 +125,9 @@ function createMutationSchema<
   Payload extends z.ZodType,
 >(type: Type, payload: Payload) {
   return z.object({
-    id: recordIdSchema,
+    id: idSchema,
     type: z.literal(type),
-    memberId: recordIdSchema,
+    memberId: idSchema,
     occurredAt: timestampSchema,
     payload,
   });
@@ -141,7 +139,7 @@ export const mutationSchema = z
     createMutationSchema(
       'customer.update',
       z.object({
-        customerId: recordIdSchema,
+        customerId: idSchema,
         changes: customerFieldsSchema.extend({archived: z.boolean()}).partial(),
       }),
     ),
@@ -152,18 +150,18 @@ export const mutationSchema = z
     createMutationSchema(
       'order.update',
       z.object({
-        orderId: recordIdSchema,
+        orderId: idSchema,
         changes: orderDetailsSchema.partial(),
       }),
     ),
     createMutationSchema(
       'order.void',
-      z.object({orderId: recordIdSchema, reason: textSchema}),
+      z.object({orderId: idSchema, reason: textSchema}),
     ),
     createMutationSchema(
       'order.correct',
       z.object({
-        orderId: recordIdSchema,
+        orderId: idSchema,
         reason: textSchema,
         replacement: orderInputSchema,
       }),
@@ -171,7 +169,7 @@ export const mutationSchema = z
     createMutationSchema(
       'status.change',
       z.object({
-        orderId: recordIdSchema,
+        orderId: idSchema,
         toStatus: z.enum(PROGRESS_STATUSES),
         rackLocation: textSchema.nullish(),
         collectorName: textSchema.nullish(),
@@ -179,7 +177,7 @@ export const mutationSchema = z
     ),
     createMutationSchema(
       'message.open',
-      z.object({orderId: recordIdSchema, status: z.enum(TEMPLATE_STATUSES)}),
+      z.object({orderId: idSchema, status: z.enum(TEMPLATE_STATUSES)}),
     ),
     createMutationSchema('payment.create', orderAmountSchema),
     createMutationSchema(
@@ -188,8 +186,8 @@ export const mutationSchema = z
         method: methodSchema,
         allocations: z.array(
           z.object({
-            id: recordIdSchema,
-            orderId: recordIdSchema,
+            id: idSchema,
+            orderId: idSchema,
             amount: z.int(),
           }),
         ),
@@ -198,8 +196,8 @@ export const mutationSchema = z
     createMutationSchema(
       'payment.reverse',
       z.object({
-        orderId: recordIdSchema,
-        paymentId: recordIdSchema,
+        orderId: idSchema,
+        paymentId: idSchema,
         reason: textSchema,
         replacement: paymentInputSchema.nullable(),
       }),
@@ -208,7 +206,7 @@ export const mutationSchema = z
     createMutationSchema(
       'expense.create',
       z.object({
-        branchId: recordIdSchema,
+        branchId: idSchema,
         category: z.enum(EXPENSE_CATEGORIES),
         amount: z.int(),
         method: methodSchema,
@@ -217,7 +215,7 @@ export const mutationSchema = z
     ),
     createMutationSchema(
       'expense.void',
-      z.object({expenseId: recordIdSchema, reason: textSchema}),
+      z.object({expenseId: idSchema, reason: textSchema}),
     ),
     createMutationSchema('drawer.open', drawerInputSchema),
     createMutationSchema('drawer.cashIn', drawerInputSchema),

@@ -8,7 +8,7 @@ import {
   serviceSchema,
   templateSchema,
 } from '../../schemas/business';
-import {idSchema} from '../../schemas/common';
+import {idFilterSchema} from '../../schemas/common';
 import {drawerEventSchema, expenseSchema} from '../cash/schemas';
 import {orderSchema} from '../orders/recordSchemas';
 import {mutationSchema} from './mutationSchemas';
@@ -56,12 +56,12 @@ export const pullQuerySchema = z.object({
     .string()
     .optional()
     .describe('A cursor of another epoch or scope starts a full pull'),
-  branchId: idSchema
-    .optional()
-    .describe('Adds the orders, expenses and drawer events of this branch'),
-  installationId: idSchema
-    .optional()
-    .describe('Records when this phone last synced the branch'),
+  branchId: idFilterSchema.describe(
+    'Adds the orders, expenses and drawer events of this branch',
+  ),
+  installationId: idFilterSchema.describe(
+    'Records when this phone last synced the branch',
+  ),
 });
 export type PullQuery = z.output<typeof pullQuerySchema>;
 

@@ -37,7 +37,7 @@ export const trackingRoutes: FastifyPluginAsyncZod = async app => {
       errorHandler: sendErrorPage,
     },
     async (request, reply) => {
-      const {trackingToken} = request.params;
+      const trackingToken = request.params.trackingToken.toLowerCase();
       const order = TRACKING_TOKEN_PATTERN.test(trackingToken)
         ? await app.database.runAsGuest(transaction =>
             findTrackedOrder(transaction, trackingToken),

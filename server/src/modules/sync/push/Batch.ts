@@ -66,12 +66,15 @@ export class Batch implements MutationContext {
     return this.drawerEvents.get(id);
   }
 
-  /** Returns `null` when the mutation is applied, now or by an earlier push. */
-  apply(mutation: Mutation): MutationErrorCode | null {
-    if (this.appliedIds.has(mutation.id)) {
+  /**
+   * Returns `null` when the mutation is applied, now or by an earlier push.
+   * `mutation` is `null` when the entry with `id` is invalid.
+   */
+  apply(id: string, mutation: Mutation | null): MutationErrorCode | null {
+    if (this.appliedIds.has(id.toLowerCase())) {
       return null;
     }
-    if (!this.state.authorIds.includes(mutation.memberId)) {
+    if (!mutation || !this.state.authorIds.includes(mutation.memberId)) {
       return 'invalid_mutation';
     }
     const result = applyMutation(mutation, this);

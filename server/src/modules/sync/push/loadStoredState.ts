@@ -40,9 +40,11 @@ const selectContext = defineStatement<
     ${toJsonArray(`SELECT ${toSelectList(SERVICE_COLUMNS)} FROM services WHERE id = ANY ($3)`)} AS services,
     ${toJsonArray(`SELECT ${toSelectList(CUSTOMER_COLUMNS)} FROM customers WHERE id = ANY ($4)`)} AS customers`);
 
+/** `mutationIds` also has the ids of the batch's invalid entries. */
 export async function loadStoredState(
   transaction: Transaction,
   mutations: Mutation[],
+  mutationIds: string[],
 ): Promise<StoredState> {
   const references = mutations.map(getMutationReferences);
   const getIds = (kind: keyof MutationReferences) => [
@@ -52,7 +54,7 @@ export async function loadStoredState(
     selectContext(
       transaction,
       [...new Set(mutations.map(mutation => mutation.memberId))],
-      mutations.map(mutation => mutation.id),
+      mutationIds,
       getIds('serviceIds'),
       getIds('customerIds'),
     ),

@@ -1,6 +1,7 @@
 import type {Mutation, MutationErrorCode} from '@kilau/domain';
 import pg from 'pg';
 import type {Database, Identity} from '../../../database/database';
+import {idSchema} from '../../../schemas/common';
 import {mutationSchema} from '../mutationSchemas';
 import type {PushResponse, PushResult} from '../schemas';
 import {Batch} from './Batch';
@@ -25,7 +26,7 @@ function isInvalidDataError(error: unknown): boolean {
 
 function parseEntry(input: {id: string}, serverTime: string): PushEntry {
   const mutation = mutationSchema.safeParse(input).data ?? null;
-  if (mutation && mutation.occurredAt > serverTime) {
+  if (mutation && Date.parse(mutation.occurredAt) > Date.parse(serverTime)) {
     mutation.occurredAt = serverTime;
   }
   return {id: input.id, mutation};
@@ -43,13 +44,16 @@ function pushInOneTransaction(
   entries: PushEntry[],
 ): Promise<PushResponse> {
   const mutations = entries.flatMap(entry => entry.mutation ?? []);
+  const mutationIds = entries.flatMap(
+    ({id, mutation}) => mutation?.id ?? idSchema.safeParse(id).data ?? [],
+  );
   return database.runPipelinedWrite(
     identity,
-    transaction => loadStoredState(transaction, mutations),
+    transaction => loadStoredState(transaction, mutations, mutationIds),
     (transaction, state) => {
       const batch = new Batch(transaction, state);
       const results = entries.map(({id, mutation}) =>
-        toResult(id, mutation ? batch.apply(mutation) : 'invalid_mutation'),
+        toResult(id, batch.apply(id, mutation)),
       );
       return {
         writes: buildBatchWrites(batch),
