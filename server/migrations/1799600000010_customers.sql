@@ -50,6 +50,8 @@ BEGIN
 END
 $$;
 
+REVOKE EXECUTE ON FUNCTION replace_search_terms FROM PUBLIC;
+
 CREATE TRIGGER insert_search_terms AFTER INSERT ON customers
   FOR EACH ROW EXECUTE FUNCTION replace_search_terms();
 CREATE TRIGGER update_search_terms AFTER UPDATE ON customers
