@@ -1,6 +1,6 @@
 import {expect, test} from '../support/test';
 
-test('the customer list', async ({demoShop, phone, page, t, capture}) => {
+test('the customer list', async ({demoShop, phone, page, capture}) => {
   await phone.open(demoShop.owner);
   await phone.getTab('customers').click();
   await capture('customers-list');
