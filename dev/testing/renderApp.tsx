@@ -22,7 +22,7 @@ export async function renderApp(adapters: FakeAdapters, account?: Account) {
   const session = await account?.createSession();
   if (session) {
     const userId = session.user.id;
-    await adapters.tokenStorage.setItem('activeUserId', userId);
+    await adapters.settingsStorage.setItem('activeUserId', userId);
     await adapters.tokenStorage.setItem(
       `session/${userId}`,
       JSON.stringify(session),

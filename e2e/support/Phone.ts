@@ -126,7 +126,7 @@ export class Phone {
       ({userId, storedSession, markerKey}) => {
         if (window === window.top && !localStorage.getItem(markerKey)) {
           localStorage.setItem(markerKey, 'true');
-          localStorage.setItem('tokens/activeUserId', userId);
+          localStorage.setItem('settings/activeUserId', userId);
           localStorage.setItem(`tokens/session/${userId}`, storedSession);
         }
       },

@@ -29,14 +29,14 @@ export function createServices(
   const logger = new Logger(storage, adapters.clock);
   const quarantine = new Quarantine(storage, adapters.clock, logger);
   const sessions = new SessionManager(
-    new SessionStorage(adapters.tokenStorage),
+    new SessionStorage(adapters),
     logger,
     onIdentityChange,
   );
   const http = new HttpClient(adapters.httpTransport, getServerAddress);
   return {
     adapters,
-    api: createApiClient(http, sessions),
+    api: createApiClient(http, sessions, adapters.clock),
     businessClock: new BusinessClock(adapters.clock, storage),
     createId,
     /** Open while a member is signed in. */

@@ -1,4 +1,5 @@
-import type {Tokens} from '../session/Session';
+import type {Clock} from '../../adapters/clock/Clock';
+import type {Session, Tokens} from '../session/Session';
 import type {SessionManager} from '../session/SessionManager';
 import {ApiError} from './ApiError';
 import type {HttpClient} from './HttpClient';
@@ -10,19 +11,26 @@ import type {
   RequestOptions,
 } from './types';
 
+/** A later refusal can be an ordinary expiry, as when the app was suspended. */
+const FRESH_TOKEN_MAX_AGE_MS = 60_000;
+
 function isUnauthorized(error: unknown) {
   return error instanceof ApiError && error.code === 'unauthorized';
 }
 
-export function createApiClient(http: HttpClient, sessions: SessionManager) {
+export function createApiClient(
+  http: HttpClient,
+  sessions: SessionManager,
+  clock: Clock,
+) {
   /** Concurrent requests that a token failed share one refresh of it. */
-  const refreshes = new Map<Tokens, Promise<void>>();
+  const refreshes = new Map<Tokens, Promise<Tokens | null>>();
 
   async function sendRefresh(tokens: Tokens) {
     try {
       const body = {refreshToken: tokens.refreshToken};
       const response = await http.send('post', '/auth/refresh', {body});
-      await sessions.rotateTokens(tokens, response as Tokens);
+      return await sessions.rotateTokens(tokens, response as Tokens);
     } catch (error) {
       if (isUnauthorized(error)) {
         await sessions.expire(tokens);
@@ -33,11 +41,38 @@ export function createApiClient(http: HttpClient, sessions: SessionManager) {
     }
   }
 
+  /** Resolves to the new tokens, or to `null` when `tokens` were already replaced. */
   async function refreshTokens(tokens: Tokens) {
     if (!refreshes.has(tokens) && sessions.session?.tokens === tokens) {
       refreshes.set(tokens, sendRefresh(tokens));
     }
-    await refreshes.get(tokens);
+    return refreshes.get(tokens) ?? null;
+  }
+
+  /** Repeats a request that `refusal` answered. A second refusal of a fresh token signs out. */
+  async function refreshAndResend(
+    session: Session,
+    send: (tokens: Tokens) => Promise<unknown>,
+    refusal: unknown,
+  ) {
+    const refreshTime = clock.getTime();
+    const freshTokens = await refreshTokens(session.tokens);
+    // The request must never be repeated as the next cashier.
+    if (sessions.session?.user.id !== session.user.id) {
+      throw refusal;
+    }
+    try {
+      return await send(sessions.session.tokens);
+    } catch (error) {
+      if (
+        isUnauthorized(error) &&
+        freshTokens !== null &&
+        clock.getTime() - refreshTime < FRESH_TOKEN_MAX_AGE_MS
+      ) {
+        await sessions.expire(freshTokens);
+      }
+      throw error;
+    }
   }
 
   async function request(
@@ -57,19 +92,8 @@ export function createApiClient(http: HttpClient, sessions: SessionManager) {
       if (!isUnauthorized(error)) {
         throw error;
       }
-      await refreshTokens(session.tokens);
-      // The request must never be repeated as the next cashier.
-      if (sessions.session?.user.id !== session.user.id) {
-        throw error;
-      }
+      return refreshAndResend(session, send, error);
     }
-    const {tokens} = sessions.session;
-    return send(tokens).catch(async (error: unknown) => {
-      if (isUnauthorized(error)) {
-        await sessions.expire(tokens);
-      }
-      throw error;
-    });
   }
 
   // The generated types describe each response, which the server validates.

@@ -45,6 +45,8 @@ export class SessionManager {
     if (this.session !== null) {
       await this.storage.removeSession(this.session.user.id);
       this.setSession(null);
+      // A refresh that ended during the removal has stored the session again.
+      await this.awaitOptionalWrite(this.storage.writeActiveUserId(null));
     }
   }
 
@@ -59,22 +61,30 @@ export class SessionManager {
       const updatedSession = {...session, ...getIdentity(identity)};
       const write = this.storage.writeSession(updatedSession);
       this.setSession(updatedSession);
-      await this.logFailure(write);
+      await this.awaitOptionalWrite(write);
     }
   }
 
   /**
-   * Does nothing unless `previous` is still in use. Dropping `next` is safe,
-   * because the server accepts `previous` until `next` is first used.
+   * Returns the tokens now in use, or `null` when `previous` no longer was. The
+   * server accepts `previous.refreshToken` until `next.refreshToken` is first used.
    */
-  async rotateTokens(previous: Tokens, next: Tokens) {
+  async rotateTokens(previous: Tokens, next: Tokens): Promise<Tokens | null> {
     if (typeof next.refreshToken !== 'string') {
       throw new ApiError('invalid_response', 200, 'refreshToken is missing');
     }
-    if (this.session?.tokens === previous) {
-      this.session = {...this.session, tokens: next};
-      await this.logFailure(this.storage.writeSession(this.session));
+    if (this.session?.tokens !== previous) {
+      return null;
     }
+    const tokens = {...next};
+    this.session = {...this.session, tokens};
+    if (
+      !(await this.awaitOptionalWrite(this.storage.writeSession(this.session)))
+    ) {
+      // Using a token that is not stored would invalidate the stored one.
+      tokens.refreshToken = previous.refreshToken;
+    }
+    return tokens;
   }
 
   /** Ends the session if `tokens`, which the server refused, are still in use. */
@@ -83,7 +93,9 @@ export class SessionManager {
     if (session?.tokens === tokens) {
       this.logger.warn('session_expired');
       this.setSession(null, 'expired');
-      await this.logFailure(this.storage.removeSession(session.user.id));
+      await this.awaitOptionalWrite(
+        this.storage.removeSession(session.user.id),
+      );
     }
   }
 
@@ -95,8 +107,14 @@ export class SessionManager {
     this.onIdentityChange(session && getIdentity(session), signOutReason);
   }
 
-  /** The session continues in memory, and the server corrects a stale copy. */
-  private logFailure(write: Promise<void>) {
-    return write.catch(() => this.logger.error('session_write_failed'));
+  /** Resolves to whether `write` succeeded. The server corrects a stale copy. */
+  private async awaitOptionalWrite(write: Promise<void>): Promise<boolean> {
+    try {
+      await write;
+      return true;
+    } catch {
+      this.logger.error('session_write_failed');
+      return false;
+    }
   }
 }

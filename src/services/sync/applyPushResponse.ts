@@ -2,7 +2,7 @@ import {ApiError} from '../api/ApiError';
 import type {ApiResponse} from '../api/types';
 import type {LocalDatabase} from '../database/LocalDatabase';
 import {getUnsyncedIds, referencesAny} from '../outbox/dependencies';
-import type {OutboxEntry} from '../outbox/Outbox';
+import type {Outbox, OutboxEntry} from '../outbox/Outbox';
 
 export type PushResponse = ApiResponse<'post', '/sync/push'>;
 
@@ -52,18 +52,18 @@ export function markFailures(
   }
 }
 
-/** What one member was refused, or could not see, another may upload. */
-export function retryAccessFailures(
-  database: LocalDatabase,
-  uploaderKey: string,
-) {
-  for (const entry of database.getEntries()) {
+/**
+ * What one member was refused, or could not see, another may upload. Hidden
+ * entries are included, for an employee who is later moved back to their branch.
+ */
+export function retryAccessFailures(outbox: Outbox, uploaderKey: string) {
+  for (const entry of outbox.getEntries()) {
     const {errorCode, failedUploaderKey} = entry;
     if (
       failedUploaderKey !== uploaderKey &&
       (errorCode === 'forbidden' || errorCode?.endsWith('_not_found'))
     ) {
-      database.outbox.markPending(entry);
+      outbox.markPending(entry);
     }
   }
 }

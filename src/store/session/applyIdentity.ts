@@ -21,7 +21,7 @@ function openDatabase(services: Services, member: CurrentMember) {
     services.database !== null && isSameScope(services.database.scope, scope)
       ? services.database
       : new LocalDatabase(services, services.outbox, scope);
-  tryWrite(() => retryAccessFailures(database, getMemberKey(member)));
+  tryWrite(() => retryAccessFailures(services.outbox, getMemberKey(member)));
   return database;
 }
 
