@@ -102,6 +102,16 @@ export class TestPhone {
     });
   }
 
+  /** Returns the function that undoes the record storage's later writes. */
+  markPowerCutPoint() {
+    const {values} = this.adapters.recordStorage;
+    const flushedValues = new Map(values);
+    return () => {
+      values.clear();
+      flushedValues.forEach((value, key) => values.set(key, value));
+    };
+  }
+
   allowWrites() {
     this.setWriteListener(() => undefined);
   }

@@ -1,3 +1,5 @@
+import type {Order} from '@kilau/domain';
+
 import type {RecordStorage} from '../../adapters/recordStorage/RecordStorage';
 import type {Quarantine} from '../storage/Quarantine';
 import {getKeysWithPrefix, readJson} from '../storage/readJson';
@@ -55,6 +57,17 @@ export class RecordCache {
     this.branchId = branchId;
     BRANCH_KINDS.forEach(kind => this.records[kind].clear());
     this.loadPartition(branchId, BRANCH_KINDS);
+  }
+
+  /** Reads them from storage when `branchId` is not the loaded branch. */
+  getOrders(branchId: string): Order[] {
+    if (branchId === this.branchId) {
+      return Array.from(this.records.orders.values());
+    }
+    const records = createRecordMaps();
+    const prefix = getPartitionPrefix(this.manifest.cacheId, branchId);
+    readRecords(this.dependencies.storage, prefix, ['orders'], records);
+    return Array.from(records.orders.values());
   }
 
   /**

@@ -19,6 +19,11 @@ export interface CacheManifest extends CacheScope {
    * although they are in another storage.
    */
   cursorGeneration: string;
+  /**
+   * The number of pages stored, by branch id. A power cut can undo the records'
+   * last writes and keep the cursor, whose own count is then higher.
+   */
+  pageCounts: Record<string, number | undefined>;
   epoch: string | null;
   /** The `serverTime` of the last complete pull, by branch id. */
   lastSyncedTimes: Record<string, string | undefined>;
@@ -46,6 +51,7 @@ export function createManifest(scope: CacheScope, id: string): CacheManifest {
     // The UUID's random end, which keeps thousands of keys short.
     cacheId: id.slice(-8),
     cursorGeneration: id,
+    pageCounts: {},
     epoch: null,
     lastSyncedTimes: {},
     lastFullPullDate: null,

@@ -1,31 +1,46 @@
 import type {SettingsStorage} from '../../adapters/settingsStorage/SettingsStorage';
 import {readJsonAsync} from '../storage/readJson';
 import {awaitWrite} from '../storage/StorageError';
+import type {RecordCache} from './RecordCache';
 
-export interface StoredCursor {
+/** A cursor, with the state of the manifest that it was written for. */
+interface StoredCursor {
   cursor: string;
-  /** The manifest's `cursorGeneration` when the page was requested. */
   generation: string;
+  pageCount: number;
 }
 
 const KEY_PREFIX = 'cursor/';
 
-/** Resolves to `undefined` unless the stored cursor belongs to `generation`. */
+/** Resolves to `undefined` unless `cache` has every record before the cursor. */
 export async function readCursor(
   storage: SettingsStorage,
+  cache: RecordCache,
   branchId: string,
-  generation: string,
 ): Promise<string | undefined> {
   const key = KEY_PREFIX + branchId;
   const stored = await readJsonAsync<StoredCursor>(storage, key);
-  return stored?.generation === generation ? stored.cursor : undefined;
+  const {cursorGeneration, pageCounts} = cache.manifest;
+  return stored?.generation === cursorGeneration &&
+    stored.pageCount <= (pageCounts[branchId] ?? 0)
+    ? stored.cursor
+    : undefined;
 }
 
 export function writeCursor(
   storage: SettingsStorage,
+  cache: RecordCache,
   branchId: string,
-  cursor: StoredCursor,
+  cursor: string,
 ): Promise<void> {
+  const {cursorGeneration, pageCounts} = cache.manifest;
+  const pageCount = (pageCounts[branchId] ?? 0) + 1;
+  cache.updateManifest({pageCounts: {...pageCounts, [branchId]: pageCount}});
   const key = KEY_PREFIX + branchId;
-  return awaitWrite(key, storage.setItem(key, JSON.stringify(cursor)));
+  const stored: StoredCursor = {
+    cursor,
+    generation: cursorGeneration,
+    pageCount,
+  };
+  return awaitWrite(key, storage.setItem(key, JSON.stringify(stored)));
 }

@@ -1,4 +1,4 @@
-import type {Mutation} from '@kilau/domain';
+import {type Mutation, MUTATION_TYPES} from '@kilau/domain';
 
 import type {RecordStorage} from '../../adapters/recordStorage/RecordStorage';
 import type {Quarantine} from '../storage/Quarantine';
@@ -19,10 +19,18 @@ export interface OutboxEntry {
 
 const KEY_PREFIX = 'outbox/';
 
+const PENDING_STATE = {
+  syncState: 'pending',
+  errorCode: null,
+  failedUploaderKey: null,
+} as const;
+
 function isEntry(entry: OutboxEntry | undefined): entry is OutboxEntry {
   return (
     typeof entry?.sequence === 'number' &&
+    typeof entry.businessId === 'string' &&
     typeof entry.mutation?.id === 'string' &&
+    MUTATION_TYPES.includes(entry.mutation.type) &&
     entry.mutation.payload instanceof Object
   );
 }
@@ -32,7 +40,7 @@ function isEntry(entry: OutboxEntry | undefined): entry is OutboxEntry {
  * writes to storage first, so memory never holds what a restart would lose.
  */
 export class Outbox {
-  private readonly entriesById = new Map<string, OutboxEntry>();
+  private entriesById = new Map<string, OutboxEntry>();
   private entries: readonly OutboxEntry[] | null = null;
   private lastSequence = 0;
 
@@ -67,16 +75,17 @@ export class Outbox {
   }
 
   append(businessId: string, branchId: string | null, mutation: Mutation) {
-    this.write({
-      sequence: this.lastSequence + 1,
-      businessId,
-      branchId,
-      mutation,
-      syncState: 'pending',
-      errorCode: null,
-      failedUploaderKey: null,
-    });
-    this.lastSequence += 1;
+    const sequence = this.lastSequence + 1;
+    this.write({sequence, businessId, branchId, mutation, ...PENDING_STATE});
+    this.lastSequence = sequence;
+  }
+
+  /** For the creation of a record that existing entries reference. */
+  prepend(businessId: string, branchId: string | null, mutation: Mutation) {
+    const sequence = (this.getEntries()[0]?.sequence ?? 0) - 1;
+    const entry = {sequence, businessId, branchId, mutation, ...PENDING_STATE};
+    this.write(entry);
+    this.entriesById = new Map([[mutation.id, entry], ...this.entriesById]);
   }
 
   markFailed(entry: OutboxEntry, errorCode: string, uploaderKey: string) {
@@ -89,12 +98,7 @@ export class Outbox {
   }
 
   markPending(entry: OutboxEntry) {
-    this.write({
-      ...entry,
-      syncState: 'pending',
-      errorCode: null,
-      failedUploaderKey: null,
-    });
+    this.write({...entry, ...PENDING_STATE});
   }
 
   remove(mutationId: string) {

@@ -2,6 +2,7 @@ import {getMutationReferences} from '@kilau/domain';
 
 import {ApiError} from '../api/ApiError';
 import type {ApiResponse} from '../api/types';
+import {evictOrdersBeforeFirstPull} from '../database/evictRecords';
 import type {LocalDatabase} from '../database/LocalDatabase';
 
 export type PullPage = ApiResponse<'get', '/sync/pull'>;
@@ -38,7 +39,7 @@ function requeueReferencedCustomers(database: LocalDatabase) {
       const customer = cache.records.customers.get(id);
       if (customer !== undefined && !outbox.has(id)) {
         const {name, phone, address, note} = customer;
-        outbox.append(scope.businessId, null, {
+        outbox.prepend(scope.businessId, null, {
           ...mutation,
           id,
           type: 'customer.create',
@@ -53,11 +54,18 @@ function requeueReferencedCustomers(database: LocalDatabase) {
  * The server answers a cursor of another epoch with a first page, so the cache
  * is replaced only when its first new records are at hand.
  */
-export function applyPullPage(database: LocalDatabase, page: PullPage) {
+export function applyPullPage(
+  database: LocalDatabase,
+  {since, branchId}: {since?: string; branchId?: string},
+  page: PullPage,
+) {
   if (checkEpochChange(database, page)) {
     requeueReferencedCustomers(database);
     database.clearCache();
     database.cache.updateManifest({epoch: page.epoch});
+  }
+  if (branchId !== undefined && since === undefined) {
+    evictOrdersBeforeFirstPull(database, branchId, page.serverTime);
   }
   database.putRecords({
     ...page,

@@ -7,6 +7,7 @@ const SERVER_TIME_KEY = 'installation/serverTime';
 /** The phone's clock, except that it is never before the last `serverTime`. */
 export class BusinessClock {
   private minimumTime: number;
+  private measuredSkewMs = 0;
 
   constructor(
     private readonly clock: Clock,
@@ -31,10 +32,18 @@ export class BusinessClock {
     return this.getTimestamp();
   }
 
-  /** Returns how many milliseconds the phone's clock is ahead of `serverTime`. */
-  setServerTime(serverTime: string): number {
+  /**
+   * How far the phone's clock is ahead of the server's. Time only advances after
+   * the last `serverTime`, so a clock that was set back shows offline too.
+   */
+  getSkewMs(): number {
+    const maxSkewMs = this.clock.getTime() - this.minimumTime;
+    return Math.min(this.measuredSkewMs, maxSkewMs);
+  }
+
+  setServerTime(serverTime: string) {
     this.minimumTime = Date.parse(serverTime);
+    this.measuredSkewMs = this.clock.getTime() - this.minimumTime;
     this.storage.setItem(SERVER_TIME_KEY, JSON.stringify(this.minimumTime));
-    return this.clock.getTime() - this.minimumTime;
   }
 }

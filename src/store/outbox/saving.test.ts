@@ -149,6 +149,19 @@ describe('order numbers', () => {
     );
   });
 
+  it('does not repeat an uploaded number after a power cut undoes the counter', async () => {
+    const {phone} = await openMemoryShop();
+    const undoWrites = phone.markPowerCutPoint();
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+    undoWrites();
+    await phone.restart();
+
+    expect(phone.getOrder(phone.saveOrder())?.orderNumber).toBe(
+      'BR1-20260915-0002',
+    );
+  });
+
   it("starts a new counter at the branch's midnight, not at UTC's", async () => {
     const {phone} = await openMemoryShop();
     phone.saveOrder();

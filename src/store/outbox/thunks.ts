@@ -1,5 +1,4 @@
 import {
-  formatOrderNumber,
   getBusinessDate,
   type Mutation,
   type MutationErrorCode,
@@ -11,11 +10,12 @@ import {
 
 import {createTrackingToken} from '../../services/random';
 import {tryWrite} from '../../services/storage/StorageError';
-import {selectOrderById} from '../orders/selectors';
+import {selectAllOrders, selectOrderById} from '../orders/selectors';
 import {publishDatabase} from '../records/publishDatabase';
 import {selectIsOwner, selectOptionalMember} from '../session/selectors';
 import {mutationSaved, syncRequested} from '../sync/slice';
 import type {AppThunk} from '../types';
+import {getNextOrderNumber} from './getNextOrderNumber';
 import {selectDiscardPlan, selectOutboxEntries} from './selectors';
 
 export type SaveResult =
@@ -100,17 +100,19 @@ const saveNumberedOrder =
     }
     const occurredAt = businessClock.createMutationTimestamp();
     const businessDate = getBusinessDate(occurredAt, branch.timeZone);
-    const sequenceNumber =
-      installation.getOrderCounter(branch.id, businessDate) + 1;
-    const input = createInput({
-      ...order,
-      branchId: branch.id,
-      orderNumber: formatOrderNumber({
+    const {sequenceNumber, orderNumber} = getNextOrderNumber(
+      selectAllOrders(getState()),
+      {
         branchCode: branch.branchCode,
         businessDate,
         deviceCode,
-        sequenceNumber,
-      }),
+        sequenceNumber: installation.getOrderCounter(branch.id, businessDate),
+      },
+    );
+    const input = createInput({
+      ...order,
+      branchId: branch.id,
+      orderNumber,
       trackingToken: createTrackingToken(adapters.randomSource),
     });
     // The counter goes first: a kill between the writes skips a number, where

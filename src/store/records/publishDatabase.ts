@@ -16,7 +16,12 @@ function chooseBranchId(
   if (selectedBranchId !== null && branches.has(selectedBranchId)) {
     return selectedBranchId;
   }
-  if (cache.branchId !== null && branches.has(cache.branchId)) {
+  // While a new epoch is downloaded, the branch may be on a later page.
+  const isCacheIncomplete = cache.manifest.lastFullPullDate === null;
+  if (
+    cache.branchId !== null &&
+    (isCacheIncomplete || branches.has(cache.branchId))
+  ) {
     return cache.branchId;
   }
   const sortedBranches = Array.from(branches.values()).sort(compareBranches);

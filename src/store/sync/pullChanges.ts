@@ -1,6 +1,6 @@
 import {addDays, CACHE_RETENTION_DAYS, getBusinessDate} from '@kilau/domain';
 import type {SagaIterator} from 'redux-saga';
-import {call, put} from 'redux-saga/effects';
+import {call} from 'redux-saga/effects';
 
 import type {ApiResponse} from '../../services/api/types';
 import {readCursor, writeCursor} from '../../services/cache/cursorStorage';
@@ -9,7 +9,6 @@ import {applyPullPage, type PullPage} from '../../services/sync/applyPullPage';
 import {putThunk} from '../effects';
 import {refreshSession} from '../session/thunks';
 import {type SyncContext, writeAndPublish} from './context';
-import {clockSkewMeasured} from './slice';
 
 /** Returns the last page. Without `branchId`, no cursor is stored. */
 function* pullPages(
@@ -24,7 +23,7 @@ function* pullPages(
     const {cacheId, cursorGeneration} = database.cache.manifest;
     const query = {since, branchId, installationId};
     const page: PullPage = yield call(() => api.get('/sync/pull', {query}));
-    yield writeAndPublish(() => applyPullPage(database, page));
+    yield writeAndPublish(() => applyPullPage(database, query, page));
     if (
       page.members.some(
         ({id, role}) => id === member.id && role !== member.role,
@@ -43,10 +42,13 @@ function* pullPages(
     // The cursor follows the records: a kill between the two repeats a page,
     // where the reverse would skip one.
     if (branchId !== undefined && page.cursor !== since) {
-      yield call(writeCursor, adapters.settingsStorage, branchId, {
-        cursor: page.cursor,
-        generation: manifest.cursorGeneration,
-      });
+      yield call(
+        writeCursor,
+        adapters.settingsStorage,
+        database.cache,
+        branchId,
+        page.cursor,
+      );
     }
     if (!page.hasMore) {
       return page;
@@ -76,8 +78,8 @@ export function* pullChanges(context: SyncContext): SagaIterator {
   const cursor: string | undefined = yield call(
     readCursor,
     adapters.settingsStorage,
+    cache,
     branchId,
-    cache.manifest.cursorGeneration,
   );
   const {serverTime}: PullPage = yield call(
     pullPages,
@@ -85,7 +87,7 @@ export function* pullChanges(context: SyncContext): SagaIterator {
     branchId,
     cursor,
   );
-  yield put(clockSkewMeasured(businessClock.setServerTime(serverTime)));
+  businessClock.setServerTime(serverTime);
 
   const timeZone = cache.records.branches.get(branchId)?.timeZone;
   const getDate = (time: string) =>

@@ -21,7 +21,7 @@ interface SyncState {
   /** Why the latest attempt failed. */
   errorCode: string | null;
   lastSyncedAt: string | null;
-  /** How far the phone's clock was ahead of the server's at the last pull. */
+  /** How far the phone's clock is ahead of the server's. */
   clockSkewMs: number;
 }
 

@@ -97,7 +97,12 @@ describe('an unreadable record', () => {
     expect(phone.select(selectQuarantinedRecords)).toEqual([]);
   });
 
-  it.each(['{"sequence":1,"mut', '{"sequence":1}', '42'])(
+  it.each([
+    '{"sequence":1,"mut',
+    '{"sequence":1}',
+    '42',
+    '{"sequence":1,"businessId":"","mutation":{"id":"","type":"","payload":{}}}',
+  ])(
     'in the outbox (%s) is kept aside and does not block the queue',
     async text => {
       const {phone, shop} = await openMemoryShop();
