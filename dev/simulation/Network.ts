@@ -7,8 +7,9 @@ import type {
 } from '../adapters/fakeHttpTransport';
 import type {Random} from '../demoShop/random';
 import {pickWeighted} from './random';
+import type {Tally} from './Tally';
 
-const FAULT_WEIGHTS = {
+export const FAULT_WEIGHTS = {
   none: 40,
   lostRequest: 1,
   lostResponse: 3,
@@ -44,6 +45,7 @@ export class Network {
   constructor(
     private readonly sendToServer: RequestHandler,
     private readonly random: Random,
+    private readonly tally: Tally,
   ) {}
 
   readonly handleRequest: RequestHandler = request =>
@@ -93,6 +95,7 @@ export class Network {
   }
 
   private async transmit(request: FakeRequest, fault: Fault) {
+    this.tally.add(fault);
     switch (fault) {
       case 'none':
         return this.send(request);
@@ -118,6 +121,9 @@ export class Network {
 
   private async send(request: FakeRequest) {
     const response = await this.sendToServer(request).catch(() => null);
+    if (response?.status === 401) {
+      this.tally.add('expiredToken');
+    }
     if (response !== null && response.status >= 500) {
       this.serverErrors.push(`${request.method} ${request.url}`);
     }

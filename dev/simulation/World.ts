@@ -10,6 +10,7 @@ import {Ledger} from './ledger/Ledger';
 import {Network} from './Network';
 import {createSeededRandom, createSeededSource} from './random';
 import type {ServerProcess} from './ServerProcess';
+import type {Tally} from './Tally';
 
 /**
  * 21:00 in Jakarta and 23:00 in Jayapura, so that most runs pass a midnight. The
@@ -31,13 +32,14 @@ export class World {
   private constructor(
     seed: number,
     readonly server: ServerProcess,
+    readonly tally: Tally,
     readonly shop: Shop,
     readonly branches: Branch[],
     readonly services: Service[],
     readonly employees: MemberAccount[],
   ) {
     this.random = createSeededRandom(seed);
-    this.network = new Network(server.handleRequest, this.random);
+    this.network = new Network(server.handleRequest, this.random, tally);
     this.ledger = new Ledger(branches);
     this.ownerTokens = shop.owner.tokens;
     this.phones = Array.from(
@@ -51,7 +53,7 @@ export class World {
     );
   }
 
-  static async create(seed: number, server: ServerProcess) {
+  static async create(seed: number, server: ServerProcess, tally: Tally) {
     await server.setTime(START_TIME);
     const shop = await Shop.create(server.handleRequest);
     const branches = [
@@ -64,7 +66,7 @@ export class World {
       await shop.addService({name: 'Iron', price: 7_500}),
     ];
     const employees = [await shop.addEmployee(), await shop.addEmployee()];
-    return new World(seed, server, shop, branches, services, employees);
+    return new World(seed, server, tally, shop, branches, services, employees);
   }
 
   /** The owner's request from another device, which meets no fault. */
@@ -86,11 +88,14 @@ export class World {
 
   /** Must run before the time changes, since the server caps times at its own. */
   async recordCommits() {
-    const {rows} = await this.server.database.query<{id: string}>(
-      'SELECT id FROM applied_mutations WHERE business_id = $1 ORDER BY commit_order OFFSET $2',
+    const {rows} = await this.server.database.query<{id: string; type: string}>(
+      'SELECT id, type FROM applied_mutations WHERE business_id = $1 ORDER BY commit_order OFFSET $2',
       [this.shop.business.id, this.ledger.committedCount],
     );
-    rows.forEach(({id}) => this.ledger.recordCommit(id, this.time));
+    for (const {id, type} of rows) {
+      this.ledger.recordCommit(id, this.time);
+      this.tally.add(type);
+    }
   }
 
   async advanceTime(durationMs: number) {

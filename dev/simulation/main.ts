@@ -3,7 +3,7 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {parseArgs} from 'node:util';
 
-import {runSeed} from './runSeed';
+import {createTally, runSeed} from './runSeed';
 import {ServerProcess} from './ServerProcess';
 import {addCommitOrderColumn} from './World';
 
@@ -18,11 +18,16 @@ function parseCount(name: string, text: string) {
 async function runSeeds(firstSeed: number, seedCount: number) {
   const server = await ServerProcess.start();
   const totals = {passedCount: 0, committedCount: 0, conflictCount: 0};
+  const tally = createTally();
   try {
     await addCommitOrderColumn(server);
     for (let seed = firstSeed; seed < firstSeed + seedCount; seed++) {
       try {
-        const {committedCount, conflictCount} = await runSeed(seed, server);
+        const {committedCount, conflictCount} = await runSeed(
+          seed,
+          server,
+          tally,
+        );
         totals.passedCount += 1;
         totals.committedCount += committedCount;
         totals.conflictCount += conflictCount;
@@ -38,7 +43,8 @@ async function runSeeds(firstSeed: number, seedCount: number) {
   }
   console.log(
     `Seeds ${firstSeed} to ${firstSeed + seedCount - 1}: ${totals.passedCount} of ${seedCount} passed, ` +
-      `with ${totals.committedCount} mutations committed and ${totals.conflictCount} refused in conflicts.`,
+      `with ${totals.committedCount} mutations committed and ${totals.conflictCount} refused in conflicts.\n` +
+      `Occurrences: ${tally}`,
   );
   return totals.passedCount === seedCount;
 }

@@ -87,11 +87,15 @@ export const PHONE_EVENTS = {
   changeConnectivity: ({random}: World, phone: TestPhone) =>
     phone.adapters.connectivity.setOnline(random.isDrawn(0.6)),
   /** The app dies in place of one of its next few storage writes. */
-  scheduleKill({random}: World, phone: TestPhone) {
+  scheduleKill({random, tally}: World, phone: TestPhone) {
     let remainingCount = random.getInteger(0, 8);
     phone.killBeforeWrite(() => {
       viewsAtKill.set(phone, getView(phone));
-      return remainingCount-- === 0;
+      const isKill = remainingCount-- === 0;
+      if (isKill) {
+        tally.add('kill');
+      }
+      return isKill;
     });
   },
   jumpClock({random, time}: World, phone: TestPhone) {

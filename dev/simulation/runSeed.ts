@@ -1,3 +1,4 @@
+import {MUTATION_TYPES} from '@kilau/domain';
 import {setImmediate as waitForNextTask} from 'node:timers/promises';
 
 import {checkCaches, checkViews} from './checkPhones';
@@ -8,12 +9,14 @@ import {
   stopFaults,
   syncPhones,
 } from './drainQueues';
+import {FAULT_WEIGHTS} from './Network';
 import {PHONE_EVENTS, relaunchPhone, startSignIn} from './phoneEvents';
 import {pickWeighted} from './random';
 import {saveRandomMutation} from './saveRandomMutation';
 import {SERVER_EVENTS} from './serverEvents';
 import type {ServerProcess} from './ServerProcess';
 import {createStepChecker} from './stepInvariants';
+import {Tally} from './Tally';
 import {World} from './World';
 
 const STEP_COUNT = 150;
@@ -44,6 +47,15 @@ const EVENT_WEIGHTS: Record<keyof typeof EVENTS, number> = {
   terminateConnections: 1,
 };
 
+export function createTally() {
+  return new Tally([
+    ...MUTATION_TYPES,
+    ...Object.keys({...FAULT_WEIGHTS, ...EVENT_WEIGHTS}),
+    'kill',
+    'expiredToken',
+  ]);
+}
+
 async function signInPhones(world: World) {
   const accounts = [world.shop.owner, ...world.employees];
   world.network.hasFaults = false;
@@ -60,6 +72,7 @@ async function runSteps(world: World) {
   const checkStep = createStepChecker(world);
   for (let step = 0; step < STEP_COUNT; step++) {
     const name = pickWeighted(random, EVENT_WEIGHTS);
+    world.tally.add(name);
     await EVENTS[name](world, random.pickItem(phones));
     await waitForNextTask();
     while (phones.some(phone => phone.isKilled)) {
@@ -84,8 +97,12 @@ async function checkConvergence(world: World) {
 }
 
 /** Runs one new business through random work and faults. Throws on a violation. */
-export async function runSeed(seed: number, server: ServerProcess) {
-  const world = await World.create(seed, server);
+export async function runSeed(
+  seed: number,
+  server: ServerProcess,
+  tally = createTally(),
+) {
+  const world = await World.create(seed, server, tally);
   try {
     await signInPhones(world);
     await runSteps(world);
