@@ -81,6 +81,14 @@ describe('a request without a body', () => {
   );
 });
 
+describe('a response', () => {
+  it('may not be cached', async () => {
+    const {headers} = await owner.get('/sync/pull');
+
+    expect(headers['cache-control']).toBe('no-store');
+  });
+});
+
 describe('a browser preflight', () => {
   it('is allowed without an access token', async () => {
     const response = await app.inject({

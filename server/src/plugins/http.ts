@@ -18,6 +18,10 @@ export const httpPlugin = fastifyPlugin(async app => {
     threshold: 4_096,
     globalDecompression: false,
   });
+  // iOS would otherwise keep responses on disk, and reuse them.
+  app.addHook('onRequest', async (_request, reply) => {
+    void reply.header('cache-control', 'no-store');
+  });
   // Many clients name a content type on every request, also on a PUT or DELETE
   // without a body, where Fastify would refuse the empty content.
   app.addHook('onRequest', async ({raw: {headers}}) => {

@@ -46,7 +46,6 @@ export const exportRoutes: FastifyPluginAsyncZod = async app => {
       const table = await createExportTable(kind, context, query);
       return reply
         .type(CONTENT_TYPES[query.format])
-        .header('cache-control', 'no-store')
         .header(
           'content-disposition',
           `attachment; filename="kilau-${kind}.${query.format}"`,
