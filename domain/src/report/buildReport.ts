@@ -41,9 +41,9 @@ export function sumContributions(
   contributions: ReportContribution[],
 ): ReportSums {
   return {
-    byKey: sumBy(contributions, 'key'),
-    byDate: sumBy(contributions, 'date'),
-    byBranch: sumBy(contributions, 'branchId'),
+    byKey: sumByGroup(contributions, 'key'),
+    byDate: sumByGroup(contributions, 'date'),
+    byBranch: sumByGroup(contributions, 'branchId'),
   };
 }
 
@@ -122,7 +122,7 @@ function getDailyTotals({from, to, sums}: ReportSource): Report['dailyTotals'] {
   return dailyTotals;
 }
 
-function sumBy(
+function sumByGroup(
   contributions: ReportContribution[],
   field: 'key' | 'date' | 'branchId',
 ): ReportSum[] {

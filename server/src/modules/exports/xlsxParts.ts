@@ -1,5 +1,6 @@
 // The parts of a SpreadsheetML workbook (ECMA-376). The XLSX libraries that run
 // on Node 20 either hold every row in memory or write a single sheet.
+import {DAY_MILLISECONDS} from '@kilau/domain';
 import type {Cell, TableColumn} from './table';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
@@ -30,7 +31,6 @@ const STYLES = `${DECLARATION}<styleSheet xmlns="${MAIN_NAMESPACE}">
 
 /** Excel counts days from this date. */
 const EXCEL_EPOCH = Date.UTC(1899, 11, 30);
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 export const SHEET_END = '</sheetData></worksheet>';
 
@@ -111,7 +111,7 @@ function renderCell(reference: string, cell: Cell): string {
   const [date, time] = cell.date.split(' ');
   const milliseconds = Date.parse(`${date}T${time ?? '00:00'}Z`) - EXCEL_EPOCH;
   const style = time ? STYLE.dateTime : STYLE.date;
-  return renderNumber(reference, milliseconds / MILLISECONDS_PER_DAY, style);
+  return renderNumber(reference, milliseconds / DAY_MILLISECONDS, style);
 }
 
 function renderNumber(reference: string, value: number, style: number): string {

@@ -1,7 +1,7 @@
 import {createHash} from 'node:crypto';
 import type {MemberTransaction} from '../../../database/database';
 
-/** A place in the business's changes, which are sorted by version and id. */
+/** A position in the business's changes, which are sorted by version and id. */
 export interface PullPosition {
   version: number;
   id: string;
