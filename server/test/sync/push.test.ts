@@ -7,6 +7,7 @@ import {
   createShop,
   queryAsTableOwner,
 } from '../support';
+import {uploadFile} from '../support/spreadsheets';
 
 const app = await buildTestApp();
 afterAll(() => app.close());
@@ -149,6 +150,20 @@ describe('a resent mutation', () => {
     const {results} = await phone.push({...order, payload: null});
 
     expect(results).toMatchObject([{syncState: 'synced'}]);
+  });
+
+  it('is synced when it creates a customer who was imported', async () => {
+    const {owner, phone} = await createShop(app);
+    await uploadFile(owner, '/imports/customers', 'name\nSari\n');
+    const {customers} = await phone.pull();
+    const id = customers.find(({name}) => name === 'Sari')?.id;
+    const fields = {name: 'Sari', phone: null, address: '', note: ''};
+
+    const {results} = await phone.push(
+      phone.buildMutation('customer.create', fields, {id}),
+    );
+
+    expect(results).toEqual([{id, syncState: 'synced'}]);
   });
 
   it('does not undo a later edit', async () => {

@@ -50,13 +50,17 @@ export async function loadStoredState(
   const getIds = (kind: keyof MutationReferences) => [
     ...new Set(references.flatMap(reference => reference[kind])),
   ];
+  // After a restore, a phone sends customers again, including imported ones.
+  const createdCustomerIds = mutations
+    .filter(({type}) => type === 'customer.create')
+    .map(({id}) => id);
   const [[context], orders, expenses] = await Promise.all([
     selectContext(
       transaction,
       [...new Set(mutations.map(mutation => mutation.memberId))],
       mutationIds,
       getIds('serviceIds'),
-      getIds('customerIds'),
+      [...getIds('customerIds'), ...createdCustomerIds],
     ),
     findOrders(transaction, getIds('orderIds')),
     findExpenses(transaction, getIds('expenseIds')),
