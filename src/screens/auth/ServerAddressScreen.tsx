@@ -1,6 +1,7 @@
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
+  Banner,
   Button,
   Card,
   Screen,
@@ -10,14 +11,16 @@ import {
   useToast,
 } from '../../components';
 import {useAdapters} from '../../context';
+import {useErrorMessage} from '../../i18n/useErrorMessage';
 import type {ScreenProps} from '../../navigation/types';
 import {
   isServerHealthy,
   parseServerAddress,
 } from '../../services/api/serverAddress';
+import {selectIsSharedPhone} from '../../store/cashiers/selectors';
+import {changeServerAddress} from '../../store/cashiers/thunks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectServerAddress} from '../../store/preferences/selectors';
-import {updatePreferences} from '../../store/preferences/thunks';
 
 export function ServerAddressScreen({
   navigation,
@@ -25,22 +28,32 @@ export function ServerAddressScreen({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
   const {httpTransport} = useAdapters();
   const currentAddress = useAppSelector(selectServerAddress);
+  const isSharedPhone = useAppSelector(selectIsSharedPhone);
   const {control, handleSubmit, setError, formState} = useForm({
     defaultValues: {address: currentAddress},
   });
   const {discardSheet, allowLeave} = useDiscardGuard(formState.isDirty);
+
+  async function saveAddress(serverAddress: string) {
+    try {
+      await dispatch(changeServerAddress(serverAddress));
+      showToast(t('auth.server.connected'));
+      allowLeave();
+      navigation.popTo('SignIn');
+    } catch (error) {
+      setError('address', {message: getErrorMessage(error)});
+    }
+  }
 
   const handleConnect = handleSubmit(async ({address}) => {
     const serverAddress = parseServerAddress(address);
     if (serverAddress === null) {
       setError('address', {message: t('auth.server.invalid')});
     } else if (await isServerHealthy(httpTransport, serverAddress)) {
-      dispatch(updatePreferences({serverAddress}));
-      showToast(t('auth.server.connected'));
-      allowLeave();
-      navigation.popTo('SignIn');
+      await saveAddress(serverAddress);
     } else {
       setError('address', {message: t('auth.server.unreachable')});
     }
@@ -73,6 +86,7 @@ export function ServerAddressScreen({
           onSubmitEditing={handleConnect}
         />
       </Card>
+      {isSharedPhone && <Banner message={t('auth.server.removesPins')} />}
       {discardSheet}
     </Screen>
   );

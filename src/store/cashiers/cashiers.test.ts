@@ -9,7 +9,13 @@ import {
 } from '../session/selectors';
 import {resumeSession, signOut} from '../session/thunks';
 import {selectHasPin, selectOtherCashiers} from './selectors';
-import {savePin, startAddingCashier, switchCashier, verifyPin} from './thunks';
+import {
+  changeServerAddress,
+  savePin,
+  startAddingCashier,
+  switchCashier,
+  verifyPin,
+} from './thunks';
 
 const AYU_PIN = '2580';
 const WRONG_PIN = '9713';
@@ -199,6 +205,15 @@ describe('a cashier drops out', () => {
     await phone.sync();
 
     expect(getOtherNames(phone)).toEqual([]);
+  });
+
+  it('when the server address changes', async () => {
+    const {phone, ayuId} = await openSharedPhone();
+    await phone.dispatch(signOut());
+
+    await phone.dispatch(changeServerAddress('https://other.example.com'));
+
+    expect(await phone.dispatch(resumeSession(ayuId))).toBe(false);
   });
 
   it('when signing out', async () => {

@@ -1,5 +1,7 @@
 import {compareText} from '@kilau/domain';
 
+import {selectServerAddress} from '../preferences/selectors';
+import {updatePreferences} from '../preferences/thunks';
 import {selectUser} from '../session/selectors';
 import {
   removeSuspendedSession,
@@ -119,4 +121,16 @@ export const startAddingCashier =
   (): AsyncThunk => async (dispatch, getState) => {
     await dispatch(selectHasPin(getState()) ? suspendSession() : signOut());
     dispatch(cashierAdditionStarted());
+  };
+
+/** Ends the kept sessions first, so that their tokens never reach another server. */
+export const changeServerAddress =
+  (serverAddress: string): AsyncThunk =>
+  async (dispatch, getState, services) => {
+    if (serverAddress !== selectServerAddress(getState())) {
+      for (const userId of listPinUserIds(services)) {
+        await dispatch(removeCashier(userId));
+      }
+      dispatch(updatePreferences({serverAddress}));
+    }
   };
