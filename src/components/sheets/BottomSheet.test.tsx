@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import '../../i18n';
 import {BottomSheet} from './BottomSheet';
@@ -11,16 +12,18 @@ function Sheets({
   onClose?: () => void;
 }) {
   return (
-    <SheetStackProvider>
-      {['Hand over', 'Payment'].map(title => (
-        <BottomSheet
-          key={title}
-          title={title}
-          visible={title === openTitle}
-          onClose={onClose}
-        />
-      ))}
-    </SheetStackProvider>
+    <NavigationContainer>
+      <SheetStackProvider>
+        {['Hand over', 'Payment'].map(title => (
+          <BottomSheet
+            key={title}
+            title={title}
+            visible={title === openTitle}
+            onClose={onClose}
+          />
+        ))}
+      </SheetStackProvider>
+    </NavigationContainer>
   );
 }
 

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, ScrollView, StyleSheet, View} from 'react-native';
@@ -43,7 +44,17 @@ export function BottomSheet({
   const {tw, scheme} = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  const {isPresented, markShown, markHidden} = useSheetPresentation(visible);
+  // A modal is a separate native window, and would cover the next screen, such
+  // as one that a notification opens.
+  const isFocused = useIsFocused();
+  const {isPresented, handleWillShow, handleHide} = useSheetPresentation(
+    visible && isFocused,
+    () => {
+      if (!visible) {
+        onClosed?.();
+      }
+    },
+  );
 
   // The last content stays on the screen while the sheet closes, although the
   // caller has usually cleared the state that produced it.
@@ -90,13 +101,6 @@ export function BottomSheet({
     }
   }, [visible]);
 
-  function handleHide() {
-    markHidden();
-    if (!visible) {
-      onClosed?.();
-    }
-  }
-
   // react-native-animatable replaces a duration of 0 with its default.
   const duration = isMotionReduced ? 1 : 200;
 
@@ -119,7 +123,7 @@ export function BottomSheet({
         />
       }
       onBackButtonPress={onClose}
-      onModalWillShow={markShown}
+      onModalWillShow={handleWillShow}
       onModalHide={handleHide}
       style={tw`m-0`}>
       <KeyboardAvoidingView

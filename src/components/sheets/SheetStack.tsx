@@ -4,11 +4,18 @@ import {
   useEffect,
   useId,
   useMemo,
+  useRef,
   useState,
   type Dispatch,
   type ReactNode,
   type SetStateAction,
 } from 'react';
+
+/**
+ * react-native-modal reports a sheet as hidden before iOS has dismissed its view
+ * controller, and iOS presents nothing else until then.
+ */
+const DISMISSAL_DELAY_MS = 50;
 
 interface SheetStack {
   /** The sheet that was requested last. */
@@ -36,8 +43,12 @@ export function SheetStackProvider({children}: {children: ReactNode}) {
   return <SheetStackContext value={stack}>{children}</SheetStackContext>;
 }
 
-export function useSheetPresentation(visible: boolean) {
+export function useSheetPresentation(
+  visible: boolean,
+  onDismissed: () => void,
+) {
   const id = useId();
+  const dismissalTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const stack = useContext(SheetStackContext);
   if (!stack) {
     throw new Error('BottomSheet requires a SheetStackProvider ancestor.');
@@ -53,14 +64,24 @@ export function useSheetPresentation(visible: boolean) {
   }, [id, setRequestedIds, visible]);
 
   useEffect(
-    () => () =>
-      setPresentedId(currentId => (currentId === id ? undefined : currentId)),
+    () => () => {
+      clearTimeout(dismissalTimer.current);
+      setPresentedId(currentId => (currentId === id ? undefined : currentId));
+    },
     [id, setPresentedId],
   );
 
   return {
     isPresented: visible && topId === id && (presentedId ?? id) === id,
-    markShown: () => setPresentedId(id),
-    markHidden: () => setPresentedId(undefined),
+    handleWillShow() {
+      clearTimeout(dismissalTimer.current);
+      setPresentedId(id);
+    },
+    handleHide() {
+      dismissalTimer.current = setTimeout(() => {
+        setPresentedId(undefined);
+        onDismissed();
+      }, DISMISSAL_DELAY_MS);
+    },
   };
 }

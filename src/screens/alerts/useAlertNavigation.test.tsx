@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestEnvironment, renderApp} from '../../../dev/testing/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 
@@ -37,4 +37,19 @@ it('opens the Sync screen from the alert for unsent records', async () => {
   expect(
     await screen.findByRole('button', {name: 'Sync now'}),
   ).toBeOnTheScreen();
+});
+
+it('hides a sheet that would cover the screen that an alert opens', async () => {
+  const {adapters, shop, pressAlert} = await createShownAlert('unsent');
+  await renderApp(adapters, shop.owner);
+  fireEvent.press(screen.getByRole('button', {name: /^Switch branch/}));
+  await screen.findByText('Manage branches');
+
+  await act(async () => pressAlert());
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Manage branches', {includeHiddenElements: true}),
+    ).toBeNull(),
+  );
 });
