@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {expect, test, type Page} from '@playwright/test';
 import axe from 'axe-core';
+import {applyFontScale} from './fontScale';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 
@@ -23,7 +24,7 @@ const MAX_SETTLE_FRAME_COUNT = 120;
 const STABLE_FRAME_COUNT = 8;
 
 /** Resolves when the DOM has stopped changing, or after a limit for looping animations. */
-async function waitUntilSettled(page: Page) {
+export async function waitUntilSettled(page: Page) {
   await page.evaluate(
     async ([maxFrameCount, requiredFrameCount]) => {
       await document.fonts.ready;
@@ -44,31 +45,6 @@ async function waitUntilSettled(page: Page) {
     },
     [MAX_SETTLE_FRAME_COUNT, STABLE_FRAME_COUNT] as const,
   );
-}
-
-/**
- * Emulates the phone's font scale, which react-native-web ignores, by
- * overriding each text size in use. Icons do not scale on the phone either.
- */
-async function applyFontScale(page: Page, fontScale: number) {
-  await page.evaluate(scale => {
-    const selector = ':is([dir=auto], [dir=auto] span, input, textarea)';
-    const measurements = [
-      ...document.querySelectorAll<HTMLElement>(
-        `${selector}:not([data-scaled])`,
-      ),
-    ].map(element => {
-      const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
-      return {element, fontFamily, fontSize, lineHeight};
-    });
-    for (const {element, fontFamily, fontSize, lineHeight} of measurements) {
-      if (!fontFamily.includes('MaterialDesignIcons')) {
-        element.dataset.scaled = 'true';
-        element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-        element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-      }
-    }
-  }, fontScale);
 }
 
 async function findViolations(page: Page): Promise<string[]> {
@@ -94,13 +70,11 @@ export async function captureScreen(
   fontScale: number,
 ) {
   await waitUntilSettled(page);
-  if (fontScale !== 1) {
-    await applyFontScale(page, fontScale);
-    await waitUntilSettled(page);
-  }
+  const restoreFontScale = await applyFontScale(page, fontScale);
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
   });
+  await restoreFontScale();
   expect
     .soft(await findViolations(page), `accessibility violations in ${name}`)
     .toEqual([]);

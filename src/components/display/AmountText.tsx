@@ -1,10 +1,5 @@
 import {useState} from 'react';
-import {
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {typography} from '../../theme';
 import {MAX_FONT_SCALE, Text, type TextProps} from './Text';
 
@@ -35,20 +30,23 @@ export function AmountText({
   style,
   ...props
 }: AmountTextProps) {
-  const {fontScale} = useWindowDimensions();
   const [width, setWidth] = useState(0);
-  const widthPerPoint =
-    estimateAdvance(children) * Math.min(fontScale, MAX_FONT_SCALE);
+  const fittingSize = width > 0 ? width / estimateAdvance(children) : Infinity;
   const fontSize = Math.min(
     typography[variant].fontSize,
-    width > 0 ? Math.floor(width / widthPerPoint) : Infinity,
+    Math.max(Math.floor(fittingSize), 1),
   );
 
   return (
     <View
       style={style}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Text {...props} variant={variant} numberOfLines={1} style={{fontSize}}>
+      <Text
+        {...props}
+        variant={variant}
+        numberOfLines={1}
+        maxFontSizeMultiplier={Math.min(fittingSize / fontSize, MAX_FONT_SCALE)}
+        style={{fontSize}}>
         {children}
       </Text>
     </View>
