@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
 import {TEST_PASSWORD} from '../dev/testLogins';
 import {getEnvironment} from './support/environment';
+import {receiveSharedFile} from './support/files';
+import {getDaysAgo} from './support/orders';
 import {expect, test} from './support/test';
 
 const NEW_PASSWORD = 'a-new-password';
@@ -221,4 +223,23 @@ test('deleting the owner’s account deletes the business', async ({
       shop.business.id,
     ]),
   ).toEqual([]);
+});
+
+test('the export before deleting an account includes earlier months', async ({
+  shop,
+  phone,
+  page,
+}) => {
+  const order = await shop.addOrder({occurredAt: getDaysAgo(60)});
+  await phone.open(shop.owner);
+  await phone.openFromMore('Account');
+  await page.getByRole('button', {name: 'Delete account'}).click();
+  await page.getByRole('button', {name: 'Export your data first'}).click();
+  await page.getByRole('radio', {name: 'CSV'}).click();
+
+  const file = await receiveSharedFile(
+    page.getByRole('button', {name: 'Export and share'}),
+  );
+
+  expect(file.content.toString()).toContain(order.orderNumber);
 });

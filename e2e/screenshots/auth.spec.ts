@@ -103,3 +103,37 @@ test('deactivated member', async ({phone, page, t, capture, shop}) => {
   await expect(page.getByText(t('auth.deactivated.title'))).toBeVisible();
   await capture('auth-deactivated');
 });
+
+test('no server address', async ({phone, page, t, capture}) => {
+  await phone.launch();
+  await page.evaluate(() =>
+    window.kilau.adapters.settingsStorage.setItem(
+      'preferences/serverAddress',
+      '""',
+    ),
+  );
+  await phone.restart();
+  await expect(page.getByText(t('auth.server.missingTitle'))).toBeVisible();
+  await capture('auth-no-server');
+});
+
+test('crash', async ({phone, page, t, capture, shop, consoleProblems}) => {
+  await phone.launch();
+  await page.getByLabel(t('auth.email')).fill(shop.owner.email);
+  await page
+    .getByLabel(t('auth.password'), {exact: true})
+    .fill(shop.owner.password);
+  await page.evaluate(() => {
+    window.kilau.adapters.notifications.onPress = () => {
+      throw new Error('Injected by the test');
+    };
+  });
+  await page
+    .getByRole('button', {name: t('auth.signIn.submit'), exact: true})
+    .click();
+  await expect(page.getByText(t('common.crash.message'))).toBeVisible();
+  await capture('crash');
+
+  // React reports the injected error on the console.
+  consoleProblems.length = 0;
+});

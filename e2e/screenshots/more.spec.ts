@@ -1,4 +1,5 @@
 import {HOUR_MILLISECONDS} from '@kilau/domain';
+import {buildRefusedOrder, restartWithOutbox} from '../support/outbox';
 import {expect, test} from '../support/test';
 
 test('more, as the owner', async ({shop, phone, page, t, capture}) => {
@@ -64,4 +65,33 @@ test('top bar with long names and a wrong clock', async ({
     page.getByText(t('navigation.banner.clockWrong')).last(),
   ).toBeVisible();
   await capture('more-wrong-clock');
+});
+
+test('signing out with unsent records', async ({
+  shop,
+  phone,
+  page,
+  t,
+  capture,
+}) => {
+  await phone.open(shop.owner);
+  await restartWithOutbox(phone, shop, await buildRefusedOrder(shop));
+  await phone.openFromMore(t('account.title'));
+  await page.getByRole('button', {name: t('account.signOut.action')}).click();
+  await expect(
+    page.getByText(t('account.signOut.unsentMessage', {count: 2})),
+  ).toBeVisible();
+  await capture('account-sign-out-unsent');
+});
+
+test('top bar with full storage', async ({shop, phone, page, t, capture}) => {
+  await phone.open(shop.owner);
+  await page.evaluate(() => {
+    window.kilau.adapters.recordStorage.shouldFailWrites = true;
+  });
+  await shop.addOrder();
+  await expect(page.getByText(t('navigation.banner.storageFull'))).toBeVisible({
+    timeout: 30_000,
+  });
+  await capture('more-storage-full');
 });

@@ -4,10 +4,14 @@ import {selectIsOnline} from '../../store/sync/selectors';
 import {Banner} from './Banner';
 
 /** For a screen whose changes go straight to the server, not to the outbox. */
-export function ConnectionBanner() {
+export function ConnectionBanner({message}: {message?: string}) {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   return isOnline ? null : (
-    <Banner fullWidth icon="wifi-off" message={t('common.needsConnection')} />
+    <Banner
+      fullWidth
+      icon="wifi-off"
+      message={message ?? t('common.needsConnection')}
+    />
   );
 }

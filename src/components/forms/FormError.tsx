@@ -1,5 +1,5 @@
 import {useFormState, type Control, type FieldValues} from 'react-hook-form';
-import {Banner} from '../feedback/Banner';
+import {ErrorBanner} from '../feedback/ErrorBanner';
 
 /** Shows the error that was set with `setError('root', …)`. */
 export function FormError<Values extends FieldValues>({
@@ -8,5 +8,5 @@ export function FormError<Values extends FieldValues>({
   control: Control<Values>;
 }) {
   const message = useFormState({control}).errors.root?.message;
-  return message ? <Banner tone="danger" message={message} /> : null;
+  return <ErrorBanner message={message} />;
 }

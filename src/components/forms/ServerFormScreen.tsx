@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
-import {Banner} from '../feedback/Banner';
 import {ConnectionBanner} from '../feedback/ConnectionBanner';
+import {ErrorBanner} from '../feedback/ErrorBanner';
 import {Screen} from '../layout/Screen';
 import type {ServerForm} from './useServerForm';
 
@@ -30,9 +30,7 @@ export function ServerFormScreen({
       banner={<ConnectionBanner />}
       footer={
         <>
-          {errorMessage ? (
-            <Banner tone="danger" message={errorMessage} />
-          ) : null}
+          <ErrorBanner message={errorMessage} />
           <Button
             title={saveLabel ?? t('common.save')}
             disabled={isSaveDisabled}

@@ -1,5 +1,5 @@
 import {Switch} from '@rneui/themed';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {useTheme} from '../../context/ThemeContext';
 import {Text} from '../display/Text';
 
@@ -21,14 +21,19 @@ export function SwitchRow({
   const {tw, colors} = useTheme();
   return (
     <View style={tw`min-h-12 flex-row items-center gap-3`}>
-      <View style={tw`flex-1`}>
+      {/* The label extends the switch's touch target, which is under 48 dp. */}
+      <Pressable
+        accessible={false}
+        focusable={false}
+        onPress={disabled ? undefined : () => onChange(!value)}
+        style={tw`flex-1 justify-center self-stretch`}>
         <Text variant="subtitle">{label}</Text>
         {hint ? (
           <Text variant="caption" color="secondaryText">
             {hint}
           </Text>
         ) : null}
-      </View>
+      </Pressable>
       <Switch
         accessibilityLabel={label}
         hitSlop={12}
@@ -36,7 +41,7 @@ export function SwitchRow({
         disabled={disabled}
         onValueChange={onChange}
         thumbColor={colors.onFill}
-        trackColor={{false: colors.secondaryText, true: colors.primary}}
+        trackColor={{false: colors.neutralFill, true: colors.primary}}
       />
     </View>
   );

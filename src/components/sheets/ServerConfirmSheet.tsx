@@ -1,6 +1,6 @@
 import {useRef, useState, type ComponentProps} from 'react';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
-import {Banner} from '../feedback/Banner';
+import {ErrorBanner} from '../feedback/ErrorBanner';
 import {ConfirmSheet} from './ConfirmSheet';
 
 interface ServerConfirmSheetProps extends Omit<
@@ -57,7 +57,7 @@ export function ServerConfirmSheet({
       onConfirm={handleConfirm}
       onClose={handleClose}
       onClosed={handleClosed}>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
     </ConfirmSheet>
   );
 }

@@ -10,23 +10,17 @@ import {
 import {selectSyncStatus} from '../../store/sync/status';
 import {Touchable} from '../controls/Touchable';
 import {Icon} from '../display/Icon';
+import {SYNC_APPEARANCE} from '../display/syncAppearance';
 import {Text} from '../display/Text';
 
 const MAX_BADGE_COUNT = 99;
-
-const APPEARANCE = {
-  failed: {name: 'cloud-alert-outline', color: 'dangerText'},
-  offline: {name: 'cloud-off-outline', color: 'warningText'},
-  unreachable: {name: 'cloud-off-outline', color: 'warningText'},
-  pending: {name: 'cloud-upload-outline', color: 'primaryText'},
-  synced: {name: 'cloud-check-outline', color: 'successText'},
-} as const;
 
 export function SyncStatusButton() {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const navigation = useNavigation();
   const status = useAppSelector(selectSyncStatus);
+  const {icon, tone} = SYNC_APPEARANCE[status];
   const count = useAppSelector(
     status === 'failed' ? selectFailedCount : selectPendingCount,
   );
@@ -36,7 +30,7 @@ export function SyncStatusButton() {
       aria-label={t(`navigation.syncStatus.${status}`, {count})}
       onPress={() => navigation.navigate('Sync')}
       style={tw`h-12 w-12 items-center justify-center`}>
-      <Icon {...APPEARANCE[status]} size={24} />
+      <Icon name={icon} color={`${tone}Text`} size={24} />
       {count > 0 && (
         <View
           style={tw.style(

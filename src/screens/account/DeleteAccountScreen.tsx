@@ -1,3 +1,4 @@
+import {addDays, LIMITS} from '@kilau/domain';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +15,7 @@ import {
   Text,
   useToast,
 } from '../../components';
+import {useFormat} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import type {ScreenProps} from '../../navigation/types';
 import {getErrorCode} from '../../services/api/ApiError';
@@ -28,6 +30,7 @@ export function DeleteAccountScreen({
   navigation,
 }: ScreenProps<'DeleteAccount'>) {
   const {t} = useTranslation();
+  const {today} = useFormat();
   const api = useApi();
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -40,6 +43,14 @@ export function DeleteAccountScreen({
   const {control, handleSubmit, getValues, setError} = useForm({
     defaultValues: {password: ''},
   });
+
+  // The export's own default is only the current month.
+  function handleExport() {
+    navigation.navigate('Export', {
+      from: addDays(today, 1 - LIMITS.reportRangeDays),
+      to: today,
+    });
+  }
 
   async function handleDelete() {
     try {
@@ -82,7 +93,7 @@ export function DeleteAccountScreen({
               icon="tray-arrow-down"
               title={t('account.delete.export')}
               subtitle={t('account.delete.exportHint')}
-              onPress={() => navigation.navigate('Export')}
+              onPress={handleExport}
             />
           </ListGroup>
         </>

@@ -1,19 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
-  Banner,
-  Button,
   EmptyState,
-  ErrorState,
-  List,
   ListGroupItem,
+  PagedList,
   Screen,
-  SkeletonList,
   Text,
 } from '../../components';
 import {useFormat, useTheme} from '../../context';
-import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {usePagedApiQuery} from '../../store/api/usePagedApiQuery';
 import {
   selectBranches,
@@ -27,7 +21,7 @@ export function ActivityLogScreen() {
   const {t} = useTranslation();
   const {tw} = useTheme();
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
+
   const hasSeveralBranches = useAppSelector(selectBranches).length > 1;
   const currentBranch = useAppSelector(selectCurrentBranch);
   const [filter, setFilter] = useState<ActivityFilter>(
@@ -35,8 +29,8 @@ export function ActivityLogScreen() {
   );
 
   const {range, ...query} = filter;
-  const {pages, errorCode, isFetching, hasMore, loadMore, refetch} =
-    usePagedApiQuery('/activity', {query: {...query, ...range}});
+  const activity = usePagedApiQuery('/activity', {query: {...query, ...range}});
+  const {pages} = activity;
   const entries = useMemo(
     () => pages?.flatMap(page => page.entries) ?? [],
     [pages],
@@ -62,35 +56,6 @@ export function ActivityLogScreen() {
     );
   }
 
-  function renderStatus() {
-    if (errorCode) {
-      const message = getErrorMessage(errorCode);
-      return pages ? (
-        <Banner
-          tone="danger"
-          message={message}
-          action={{label: t('common.retry'), onPress: refetch}}
-        />
-      ) : (
-        <ErrorState message={message} onRetry={refetch} />
-      );
-    }
-    if (!pages) {
-      return <SkeletonList />;
-    }
-    if (hasMore) {
-      return (
-        <Button
-          variant="link"
-          title={t('activity.loadMore')}
-          loading={isFetching}
-          onPress={loadMore}
-        />
-      );
-    }
-    return entries.length === 0 && renderEmptyState();
-  }
-
   return (
     <Screen
       title={t('activity.title')}
@@ -98,14 +63,12 @@ export function ActivityLogScreen() {
         <ActivityFilterChips filter={filter} onChange={setFilter} />
       }
       scrollable={false}>
-      <List
+      <PagedList
+        query={activity}
+        emptyState={renderEmptyState()}
         data={entries}
         keyExtractor={entry => entry.id}
-        onRefresh={refetch}
-        onEndReached={errorCode ? undefined : loadMore}
-        ListFooterComponent={
-          <View style={entries.length > 0 && tw`pt-3`}>{renderStatus()}</View>
-        }
+
         renderItem={({item: entry, index}) => {
           const isFirstOfDay =
             entries[index - 1]?.businessDate !== entry.businessDate;

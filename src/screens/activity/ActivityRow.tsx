@@ -1,9 +1,9 @@
 import {getBusinessTime, type ActivityEntry} from '@kilau/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Badge, ListRow, Row, Text} from '../../components';
+import {Badge, ListRow, Row, Text, useMemberName} from '../../components';
 import {useFormat, useTheme} from '../../context';
-import {selectBranches, selectMembers} from '../../store/business/selectors';
+import {selectBranches} from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {ACTIVITY_APPEARANCE} from './activityAppearance';
 import {describeActivity} from './describeActivity';
@@ -18,19 +18,18 @@ export function ActivityRow({entry, showsBranch}: ActivityRowProps) {
   const {tw} = useTheme();
   const format = useFormat();
   const navigation = useNavigation();
-  const members = useAppSelector(selectMembers);
+
   const branch = useAppSelector(selectBranches).find(
     ({id}) => id === entry.branchId,
   );
 
   const {orderId, memberId, uploaderId} = entry;
   const {title, detail} = describeActivity(entry, t, format);
-  const getMemberName = (id: string) =>
-    members.find(member => member.id === id)?.displayName ??
-    t('activity.unknownMember');
+  const authorName = useMemberName(memberId);
+  const uploaderName = useMemberName(uploaderId);
   const byline = [
     getBusinessTime(entry.occurredAt, branch?.timeZone ?? format.timeZone),
-    getMemberName(memberId),
+    authorName,
     (showsBranch || entry.kind === 'staffMoved') && branch?.name,
   ];
 
@@ -50,6 +49,7 @@ export function ActivityRow({entry, showsBranch}: ActivityRowProps) {
       <Text
         variant="small"
         weight="semibold"
+        numberOfLines={2}
         color="secondaryText"
         style={tw`pt-0.5`}>
         {byline.filter(Boolean).join(' · ')}
@@ -59,7 +59,7 @@ export function ActivityRow({entry, showsBranch}: ActivityRowProps) {
           <Badge
             tone="warning"
             icon="cloud-upload-outline"
-            label={t('activity.uploadedBy', {name: getMemberName(uploaderId)})}
+            label={t('activity.uploadedBy', {name: uploaderName})}
           />
         </Row>
       )}

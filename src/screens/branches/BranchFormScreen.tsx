@@ -1,10 +1,8 @@
 import {
   formatPhoneNumber,
-  normalizePhoneNumber,
   TIME_ZONES,
   validateAddress,
   validateName,
-  validatePhoneNumber,
 } from '@kilau/domain';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -25,12 +23,7 @@ import {
 } from '../../store/business/selectors';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {cacheRecords} from '../../store/records/thunks';
-
-function validateOptionalPhone(text: string) {
-  return text.trim() === ''
-    ? null
-    : validatePhoneNumber(normalizePhoneNumber(text));
-}
+import {validateOptionalPhone} from '../../utils/validateOptionalPhone';
 
 export function BranchFormScreen({route}: ScreenProps<'BranchForm'>) {
   const {t} = useTranslation();

@@ -1,29 +1,27 @@
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
+  Badge,
   Button,
   ConnectionBanner,
   ListGroup,
+  ListRow,
   Screen,
 } from '../../components';
 import type {ScreenProps} from '../../navigation/types';
-import {useApiQuery} from '../../store/api/useApiQuery';
 import {selectBranches} from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
-import {selectIsOnline} from '../../store/sync/selectors';
-import {BranchRow} from './BranchRow';
+import {useSyncNow} from '../../store/sync/useSyncNow';
 
 export function BranchListScreen({navigation}: ScreenProps<'BranchList'>) {
   const {t} = useTranslation();
   const branches = useAppSelector(selectBranches);
-  const isOnline = useAppSelector(selectIsOnline);
-  const {data, errorCode, refetch} = useApiQuery('/devices');
+  const syncNow = useSyncNow();
 
   return (
     <Screen
       title={t('branches.title')}
       banner={<ConnectionBanner />}
-      onRefresh={refetch}
+      onRefresh={syncNow}
       footer={
         <Button
           icon="plus"
@@ -31,20 +29,19 @@ export function BranchListScreen({navigation}: ScreenProps<'BranchList'>) {
           onPress={() => navigation.navigate('BranchForm')}
         />
       }>
-      {errorCode && isOnline ? (
-        <Banner
-          message={t('branches.phonesFailed')}
-          action={{label: t('common.retry'), onPress: refetch}}
-        />
-      ) : null}
       <ListGroup>
         {branches.map(branch => (
-          <BranchRow
+          <ListRow
             key={branch.id}
-            branch={branch}
-            deviceSyncs={data?.devices.filter(
-              device => device.branchId === branch.id,
-            )}
+            icon="storefront-outline"
+            tone={branch.active ? 'primary' : 'neutral'}
+            title={branch.name}
+            subtitle={[branch.branchCode, branch.address]
+              .filter(Boolean)
+              .join(' · ')}
+            trailing={
+              branch.active ? undefined : <Badge label={t('common.inactive')} />
+            }
             onPress={() =>
               navigation.navigate('BranchForm', {branchId: branch.id})
             }

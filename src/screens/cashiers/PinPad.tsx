@@ -1,7 +1,7 @@
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Keypad, Text, type KeypadKey} from '../../components';
+import {Keypad, Text, useAnnouncement, type KeypadKey} from '../../components';
 import {useTheme} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {PIN_LENGTH} from '../../store/cashiers/pin';
@@ -21,6 +21,7 @@ export function PinPad({onComplete, children}: PinPadProps) {
   const digits = useRef('');
   const [digitCount, setDigitCount] = useState(0);
   const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(errorMessage);
 
   function setDigits(value: string) {
     digits.current = value;
@@ -64,14 +65,15 @@ export function PinPad({onComplete, children}: PinPadProps) {
             />
           ))}
         </View>
-        <Text
-          aria-live="assertive"
-          variant="label"
-          color="dangerText"
-          align="center"
-          style={tw`min-h-5`}>
-          {errorMessage}
-        </Text>
+        <View aria-live="assertive">
+          <Text
+            variant="label"
+            color="dangerText"
+            align="center"
+            style={tw`min-h-5`}>
+            {errorMessage}
+          </Text>
+        </View>
       </View>
       <Keypad extraKey={null} onKeyPress={handleKeyPress} />
     </View>

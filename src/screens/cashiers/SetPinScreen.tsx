@@ -1,7 +1,13 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Avatar, Screen, Text, useToast} from '../../components';
+import {
+  Avatar,
+  Screen,
+  Text,
+  useAnnouncement,
+  useToast,
+} from '../../components';
 import {useTheme} from '../../context';
 import type {ScreenProps} from '../../navigation/types';
 import {isPinTooSimple, PIN_LENGTH} from '../../store/cashiers/pin';
@@ -25,6 +31,8 @@ export function SetPinScreen({navigation}: ScreenProps<'SetPin'>) {
   const [isChange] = useState(useAppSelector(selectHasPin));
   const [step, setStep] = useState<Step>(isChange ? 'current' : 'new');
   const [newPin, setNewPin] = useState('');
+  const prompt = t(`cashiers.step.${step}`, {digitCount: PIN_LENGTH});
+  useAnnouncement(prompt);
 
   async function handleCurrentPin(pin: string) {
     const result = await dispatch(verifyPin(userId, pin));
@@ -68,17 +76,19 @@ export function SetPinScreen({navigation}: ScreenProps<'SetPin'>) {
       subtitle={displayName}
       surface="card">
       <PinPad onComplete={handlers[step]}>
-        <View style={tw`items-center gap-2 pb-3`}>
+        <View aria-live="polite" style={tw`items-center gap-2 pb-3`}>
           <Avatar name={displayName} size={64} />
           <Text
             role="heading"
-            aria-live="polite"
+
             variant="heading"
             align="center">
-            {t(`cashiers.step.${step}`, {digitCount: PIN_LENGTH})}
+            {prompt}
           </Text>
           <Text variant="detail" color="secondaryText" align="center">
-            {t('cashiers.pinHint')}
+            {t(
+              step === 'current' ? 'cashiers.forgotOwnPin' : 'cashiers.pinHint',
+            )}
           </Text>
         </View>
       </PinPad>

@@ -18,6 +18,7 @@ import {
   selectThemePreference,
 } from '../../store/preferences/selectors';
 import {updatePreferences} from '../../store/preferences/thunks';
+import {AlertSettingRow} from '../alerts/AlertSettingRow';
 
 const THEME_OPTIONS = [
   {value: 'system', icon: 'theme-light-dark'},
@@ -62,6 +63,7 @@ export function PhoneSection() {
           }
           onPress={() => navigate('Sync')}
         />
+        <AlertSettingRow />
         <ListRow
           icon="translate"
           title={t('more.language')}

@@ -1,24 +1,18 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {
   AmountText,
-  Banner,
-  Button,
   Card,
   EmptyState,
-  ErrorState,
-  List,
   ListGroupItem,
   ListRow,
   METHOD_ICONS,
+  PagedList,
   Screen,
-  SkeletonList,
   Text,
   useBranchFilterName,
 } from '../../components';
 import {useFormat, useTheme} from '../../context';
-import {useErrorMessage} from '../../i18n/useErrorMessage';
 import type {ScreenProps} from '../../navigation/types';
 import {useApiQuery} from '../../store/api/useApiQuery';
 import {usePagedApiQuery} from '../../store/api/usePagedApiQuery';
@@ -33,12 +27,14 @@ export function MethodPaymentsScreen({
   const {t} = useTranslation();
   const {tw} = useTheme();
   const format = useFormat();
-  const getErrorMessage = useErrorMessage();
+
   const members = useAppSelector(selectMembers);
   const query = {from, to, branch: branchId};
   const report = useApiQuery('/reports', {query});
-  const {pages, errorCode, isFetching, hasMore, loadMore, refetch} =
-    usePagedApiQuery('/reports/payments', {query: {...query, method}});
+  const pagedQuery = usePagedApiQuery('/reports/payments', {
+    query: {...query, method},
+  });
+  const {pages, refetch} = pagedQuery;
 
   const payments = useMemo(
     () => pages?.flatMap(page => page.payments) ?? [],
@@ -49,52 +45,23 @@ export function MethodPaymentsScreen({
   )?.amount;
   const branchName = useBranchFilterName(branchId);
 
-  function renderStatus() {
-    if (errorCode) {
-      const message = getErrorMessage(errorCode);
-      return pages ? (
-        <Banner
-          tone="danger"
-          message={message}
-          action={{label: t('common.retry'), onPress: refetch}}
-        />
-      ) : (
-        <ErrorState message={message} onRetry={refetch} />
-      );
-    }
-    if (!pages) {
-      return <SkeletonList />;
-    }
-    if (hasMore) {
-      return (
-        <Button
-          variant="link"
-          title={t('reports.payments.loadMore')}
-          loading={isFetching}
-          onPress={loadMore}
-        />
-      );
-    }
-    return (
-      payments.length === 0 && (
-        <EmptyState
-          icon={METHOD_ICONS[method]}
-          title={t('reports.payments.empty')}
-        />
-      )
-    );
-  }
-
   return (
     <Screen
       title={t(`common.method.${method}`)}
       subtitle={`${format.dateRange(from, to)} · ${branchName}`}
       scrollable={false}>
-      <List
+      <PagedList
+        query={pagedQuery}
+        emptyState={
+          <EmptyState
+            icon={METHOD_ICONS[method]}
+            title={t('reports.payments.empty')}
+          />
+        }
         data={payments}
         keyExtractor={payment => payment.id}
         onRefresh={() => Promise.all([refetch(), report.refetch()])}
-        onEndReached={errorCode ? undefined : loadMore}
+
         ListHeaderComponent={
           total === undefined ? null : (
             <Card style={tw`mb-3 gap-0`}>
@@ -105,9 +72,7 @@ export function MethodPaymentsScreen({
             </Card>
           )
         }
-        ListFooterComponent={
-          <View style={payments.length > 0 && tw`pt-3`}>{renderStatus()}</View>
-        }
+
         renderItem={({item: payment, index}) => (
           <ListGroupItem
             isFirst={index === 0}

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   Button,
   Card,
   ConnectionBanner,
   EmptyState,
+  ErrorBanner,
   ErrorState,
   PickerInput,
   Screen,
@@ -68,9 +68,7 @@ export function InviteScreen() {
       onRefresh={refetch}
       footer={
         <>
-          {errorMessage ? (
-            <Banner tone="danger" message={errorMessage} />
-          ) : null}
+          <ErrorBanner message={errorMessage} />
           <Button
             icon="plus"
             title={t('staff.invite.create')}

@@ -1,6 +1,12 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, ListGroup, Section, SkeletonList, Text} from '../../components';
+import {
+  Banner,
+  Footnote,
+  ListGroup,
+  Section,
+  SkeletonList,
+} from '../../components';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {useApiQuery} from '../../store/api/useApiQuery';
 import {selectActiveBranches} from '../../store/business/selectors';
@@ -56,9 +62,7 @@ export function BranchPhones() {
             />
           ))}
         </ListGroup>
-        <Text variant="caption" color="secondaryText">
-          {t('sync.phones.hint')}
-        </Text>
+        <Footnote>{t('sync.phones.hint')}</Footnote>
       </>
     );
   }

@@ -74,7 +74,7 @@ export function DiscardRecordSheet({
       )}
       <Card>
         {entries.slice(0, MAX_LISTED_COUNT).map(({mutation}) => (
-          <RecordSummary key={mutation.id} mutation={mutation} tone="neutral" />
+          <RecordSummary key={mutation.id} mutation={mutation} />
         ))}
         {count > MAX_LISTED_COUNT && (
           <Text variant="caption" color="secondaryText">

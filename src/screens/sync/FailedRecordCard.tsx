@@ -25,7 +25,7 @@ export function FailedRecordCard({
   const record = `${title} ${subject}`.trim();
   return (
     <Card>
-      <RecordSummary mutation={entry.mutation} tone="neutral" />
+      <RecordSummary mutation={entry.mutation} />
       <Banner tone="danger" message={getErrorMessage(entry.errorCode)} />
       <Row style={tw`items-stretch`}>
         {onDiscard && (

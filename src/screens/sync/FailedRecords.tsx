@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Section, Text, useToast} from '../../components';
+import {Button, Footnote, Section, useToast} from '../../components';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {retryEntries} from '../../store/outbox/thunks';
 import {selectIsOwner} from '../../store/session/selectors';
@@ -48,11 +48,7 @@ export function FailedRecords() {
             />
           ))}
           {showMoreButton}
-          {!isOwner && (
-            <Text variant="caption" color="secondaryText">
-              {t('sync.ownerDiscards')}
-            </Text>
-          )}
+          {!isOwner && <Footnote>{t('sync.ownerDiscards')}</Footnote>}
         </Section>
       )}
       <DiscardRecordSheet

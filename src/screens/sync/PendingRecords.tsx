@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {ListGroup, Section, Text} from '../../components';
+import {Footnote, ListGroup, Section} from '../../components';
 import {useTheme} from '../../context';
 import {useAppSelector} from '../../store/hooks';
 import {selectFailedCount} from '../../store/outbox/selectors';
@@ -20,16 +20,12 @@ export function PendingRecords() {
       <ListGroup>
         {entries.map(({mutation}) => (
           <View key={mutation.id} style={tw`px-4 py-3`}>
-            <RecordSummary mutation={mutation} tone="neutral" />
+            <RecordSummary mutation={mutation} />
           </View>
         ))}
       </ListGroup>
       {showMoreButton}
-      {hasFailures && (
-        <Text variant="caption" color="secondaryText">
-          {t('sync.waitsForFailed')}
-        </Text>
-      )}
+      {hasFailures && <Footnote>{t('sync.waitsForFailed')}</Footnote>}
     </Section>
   );
 }

@@ -2,21 +2,15 @@ import type {Mutation} from '@kilau/domain';
 import {View} from 'react-native';
 import {IconTile, Row, Text} from '../../components';
 import {useTheme} from '../../context';
-import type {Tone} from '../../theme';
 import {useRecordDescription} from './useRecordDescription';
 
-interface RecordSummaryProps {
-  mutation: Mutation;
-  tone: Tone;
-}
-
-export function RecordSummary({mutation, tone}: RecordSummaryProps) {
+export function RecordSummary({mutation}: {mutation: Mutation}) {
   const {tw} = useTheme();
   const {icon, title, subject, amount, authorship} =
     useRecordDescription(mutation);
   return (
     <Row accessible style={tw`gap-3`}>
-      <IconTile icon={icon} tone={tone} />
+      <IconTile icon={icon} tone="neutral" />
       <View style={tw`flex-1`}>
         <Row style={tw`flex-wrap justify-between gap-y-0`}>
           <Text variant="subtitle" style={tw`shrink`}>

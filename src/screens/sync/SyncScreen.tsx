@@ -1,27 +1,18 @@
 import {useTranslation} from 'react-i18next';
-import {
-  Banner,
-  Button,
-  ListGroup,
-  ListRow,
-  Screen,
-  Section,
-} from '../../components';
+import {Banner, Button, Screen} from '../../components';
 import {useFormat} from '../../context';
-import type {ScreenProps} from '../../navigation/types';
 import {useAppSelector} from '../../store/hooks';
 import {selectWaitingCount} from '../../store/outbox/selectors';
 import {selectIsOwner} from '../../store/session/selectors';
 import {selectIsClockWrong, selectIsSyncing} from '../../store/sync/selectors';
 import {useSyncNow} from '../../store/sync/useSyncNow';
-import {AlertSettingRow} from '../alerts/AlertSettingRow';
 import {BranchPhones} from './BranchPhones';
 import {FailedRecords} from './FailedRecords';
 import {PendingRecords} from './PendingRecords';
 import {SyncSummary} from './SyncSummary';
 import {UnreadableRecords} from './UnreadableRecords';
 
-export function SyncScreen({navigation}: ScreenProps<'Sync'>) {
+export function SyncScreen() {
   const {t} = useTranslation();
   const format = useFormat();
   const syncNow = useSyncNow();
@@ -62,17 +53,6 @@ export function SyncScreen({navigation}: ScreenProps<'Sync'>) {
       <FailedRecords />
       <PendingRecords />
       {isOwner && <BranchPhones />}
-      <Section title={t('sync.thisPhone')}>
-        <ListGroup>
-          <AlertSettingRow />
-          <ListRow
-            icon="text-box-search-outline"
-            title={t('diagnostics.title')}
-            subtitle={t('diagnostics.subtitle')}
-            onPress={() => navigation.navigate('Logs')}
-          />
-        </ListGroup>
-      </Section>
     </Screen>
   );
 }

@@ -1,6 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, IconTile, ProgressBar, Row, Text} from '../../components';
+import {
+  Card,
+  CountTile,
+  IconTile,
+  ProgressBar,
+  Row,
+  SYNC_APPEARANCE,
+  Text,
+} from '../../components';
 import {useFormat, useTheme} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {useAppSelector} from '../../store/hooks';
@@ -15,40 +23,6 @@ import {
   selectSyncProgress,
 } from '../../store/sync/selectors';
 import {selectSyncStatus} from '../../store/sync/status';
-import type {Tone} from '../../theme';
-
-const APPEARANCE = {
-  failed: {icon: 'cloud-alert-outline', tone: 'danger'},
-  offline: {icon: 'cloud-off-outline', tone: 'warning'},
-  unreachable: {icon: 'cloud-off-outline', tone: 'warning'},
-  pending: {icon: 'cloud-upload-outline', tone: 'primary'},
-  sending: {icon: 'cloud-upload-outline', tone: 'primary'},
-  synced: {icon: 'cloud-check-outline', tone: 'success'},
-} as const;
-
-interface CounterProps {
-  label: string;
-  count: number;
-  /** Applies while `count` is above zero. */
-  tone: Tone;
-}
-
-function Counter({label, count, tone}: CounterProps) {
-  const {tw} = useTheme();
-  const format = useFormat();
-  const surface = count > 0 ? `${tone}Surface` : 'input';
-  const color = count > 0 ? (`${tone}Text` as const) : 'secondaryText';
-  return (
-    <View accessible style={tw`flex-1 rounded-input px-3 py-2.5 bg-${surface}`}>
-      <Text variant="caption" color={color}>
-        {label}
-      </Text>
-      <Text variant="heading" color={color}>
-        {format.number(count)}
-      </Text>
-    </View>
-  );
-}
 
 export function SyncSummary() {
   const {t} = useTranslation();
@@ -71,7 +45,11 @@ export function SyncSummary() {
   return (
     <Card>
       <Row style={tw`gap-3`}>
-        <IconTile {...APPEARANCE[status]} size={48} round />
+        <IconTile
+          {...SYNC_APPEARANCE[progress ? 'pending' : syncStatus]}
+          size={48}
+          round
+        />
         <View aria-live="polite" style={tw`flex-1`}>
           <Text variant="title">{t(`sync.status.${status}`)}</Text>
           <Text variant="caption" color="secondaryText">
@@ -103,12 +81,12 @@ export function SyncSummary() {
         </View>
       )}
       <Row style={tw`items-stretch`}>
-        <Counter
+        <CountTile
           label={t('sync.pending')}
           count={pendingCount}
           tone="primary"
         />
-        <Counter label={t('sync.failed')} count={failedCount} tone="danger" />
+        <CountTile label={t('sync.failed')} count={failedCount} tone="danger" />
       </Row>
     </Card>
   );

@@ -1,13 +1,20 @@
 import {useTranslation} from 'react-i18next';
-import {ListGroup, ListRow, Screen, Section} from '../../components';
+import {
+  ConnectionBanner,
+  ListGroup,
+  ListRow,
+  Screen,
+  Section,
+} from '../../components';
 import type {ScreenProps} from '../../navigation/types';
 import {EXPORT_KINDS, IMPORT_KINDS, KIND_ICONS} from './kinds';
-import {OfflineNotice} from './OfflineNotice';
 
 export function DataTransferScreen({navigation}: ScreenProps<'DataTransfer'>) {
   const {t} = useTranslation();
   return (
-    <Screen title={t('transfer.title')} banner={<OfflineNotice />}>
+    <Screen
+      title={t('transfer.title')}
+      banner={<ConnectionBanner message={t('transfer.offline')} />}>
       <Section title={t('transfer.importSection')}>
         <ListGroup>
           {IMPORT_KINDS.map(kind => (

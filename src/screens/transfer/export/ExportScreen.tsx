@@ -4,6 +4,8 @@ import {
   Banner,
   Button,
   Card,
+  ConnectionBanner,
+  ErrorBanner,
   FieldButton,
   FieldFrame,
   OptionSheet,
@@ -21,7 +23,6 @@ import {useAppSelector} from '../../../store/hooks';
 import {selectUnsentCount} from '../../../store/outbox/selectors';
 import {selectIsOnline} from '../../../store/sync/selectors';
 import {EXPORT_KINDS, isDatedKind, KIND_ICONS} from '../kinds';
-import {OfflineNotice} from '../OfflineNotice';
 import {getPresetRanges} from './presetRanges';
 import {RangeFields} from './RangeFields';
 import {useExport, type ExportOptions, type FileFormat} from './useExport';
@@ -52,12 +53,10 @@ export function ExportScreen({route: {params}}: ScreenProps<'Export'>) {
   return (
     <Screen
       title={t('transfer.export.title')}
-      banner={<OfflineNotice />}
+      banner={<ConnectionBanner message={t('transfer.offline')} />}
       footer={
         <>
-          {errorMessage ? (
-            <Banner tone="danger" message={errorMessage} />
-          ) : null}
+          <ErrorBanner message={errorMessage} />
           <Button
             icon="share-variant-outline"
             title={t('transfer.export.submit')}

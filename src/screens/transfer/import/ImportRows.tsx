@@ -2,6 +2,7 @@ import {formatPhoneNumber, LIMITS} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {Badge, ListRow, Text} from '../../../components';
 import {useFormat} from '../../../context';
+import {formatTurnaround} from '../../../utils/serviceText';
 import type {ImportResult} from './useImport';
 
 export type RowProblem = ImportResult['errors'][number];
@@ -43,9 +44,7 @@ export function RecordRow({row}: {row: PreviewRow}) {
     }
     return [
       `${format.rupiah(row.price)}/${t(`common.unit.${row.unit}`)}`,
-      row.turnaroundHours === null
-        ? t('transfer.import.days', {count: row.estimatedDays})
-        : t('transfer.import.hours', {count: row.turnaroundHours}),
+      formatTurnaround(row, format),
     ];
   }
 

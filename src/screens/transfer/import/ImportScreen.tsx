@@ -1,10 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Screen} from '../../../components';
+import {
+  Button,
+  ConnectionBanner,
+  ErrorBanner,
+  Screen,
+} from '../../../components';
 import {useFormat} from '../../../context';
 import type {ScreenProps} from '../../../navigation/types';
 import {useAppSelector} from '../../../store/hooks';
 import {selectIsOnline} from '../../../store/sync/selectors';
-import {OfflineNotice} from '../OfflineNotice';
 import {ImportGuide} from './ImportGuide';
 import {ImportOutcomeList} from './ImportOutcomeList';
 import {useImport} from './useImport';
@@ -67,13 +71,11 @@ export function ImportScreen({navigation, route}: ScreenProps<'Import'>) {
   return (
     <Screen
       title={t(`transfer.import.${kind}.title`)}
-      banner={<OfflineNotice />}
+      banner={<ConnectionBanner message={t('transfer.offline')} />}
       scrollable={!outcome}
       footer={
         <>
-          {errorMessage ? (
-            <Banner tone="danger" message={errorMessage} />
-          ) : null}
+          <ErrorBanner message={errorMessage} />
           {renderMainButton()}
         </>
       }>

@@ -1,37 +1,17 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner, Card, EmptyState, IconTile, Text} from '../../../components';
+import {
+  Banner,
+  Card,
+  CountTile,
+  EmptyState,
+  IconTile,
+  Text,
+} from '../../../components';
 import {useFormat, useTheme} from '../../../context';
 import type {ImportKind} from '../../../navigation/types';
-import type {Tone} from '../../../theme';
 import type {ImportOutcome} from './useImport';
-
-interface CountTileProps {
-  label: string;
-  count: number;
-  tone: Tone;
-}
-
-function CountTile({label, count, tone}: CountTileProps) {
-  const {tw} = useTheme();
-  const formattedCount = useFormat().number(count);
-  const shownTone = count > 0 ? tone : 'neutral';
-  return (
-    <View
-      accessible
-      aria-label={`${label}: ${formattedCount}`}
-      role="group"
-      style={tw`flex-1 items-center rounded-input px-1 py-2.5 bg-${shownTone}Surface`}>
-      <Text variant="title" color={`${shownTone}Text`}>
-        {formattedCount}
-      </Text>
-      <Text variant="small" color={`${shownTone}Text`} align="center">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 export interface ImportSummaryProps {
   kind: ImportKind;
