@@ -46,6 +46,30 @@ test.describe('refunds', () => {
     );
   });
 
+  test('the handover names money that is still to be given back', async ({
+    shop,
+    phone,
+    page,
+  }) => {
+    const {id: orderId} = await shop.addOrder({
+      paidAmount: 50_000,
+      status: 'done',
+    });
+    await shop.push('payment.create', {
+      orderId,
+      amount: 10_000,
+      method: 'cash',
+    });
+    await phone.open(shop.owner);
+    await openOrder(phone);
+
+    await page.getByRole('button', {name: 'Hand over'}).click();
+
+    await expect(page.getByRole('dialog')).toContainText(
+      'Rp10,000 was overpaid',
+    );
+  });
+
   test('a balance that two phones collected shows as a refund due', async ({
     shop,
     phone,

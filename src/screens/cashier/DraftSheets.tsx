@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ConfirmSheet, DiscardSheet} from '../../components';
 import {useCashier} from './CashierContext';
-import {useDraftCustomerName} from './StepLayout';
+import {useDraftCustomerName} from './useDraftCustomerName';
 
 /** The confirmations that protect an unsaved draft. */
 export function DraftSheets() {

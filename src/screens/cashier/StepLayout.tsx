@@ -1,22 +1,11 @@
 import type {ComponentProps, ReactNode} from 'react';
-import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Banner, IconButton, Screen} from '../../components';
 import {useTheme} from '../../context';
-import {selectCustomerById} from '../../store/customers/selectors';
 import {CASHIER_STEPS} from '../../store/draft/orderDraft';
-import {useAppSelector} from '../../store/hooks';
 import {useCashier} from './CashierContext';
-
-/** The name of the draft's customer, or '' before one is chosen. */
-export function useDraftCustomerName(): string {
-  const {form} = useCashier();
-  const customerId = useWatch({control: form.control, name: 'customerId'});
-  return useAppSelector(
-    state => (customerId && selectCustomerById(state, customerId)?.name) ?? '',
-  );
-}
+import {useDraftCustomerName} from './useDraftCustomerName';
 
 interface StepLayoutProps extends Pick<
   ComponentProps<typeof Screen>,

@@ -22,7 +22,8 @@ import {selectCustomerById} from '../../store/customers/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectCustomerOrders} from '../../store/orders/selectors';
 import {useOlderOrders} from '../../store/orders/useOlderOrders';
-import {BalanceCard, ContactCard} from './CustomerCards';
+import {BalanceCard} from './BalanceCard';
+import {ContactCard} from './ContactCard';
 import {DeleteCustomerSheet} from './DeleteCustomerSheet';
 import {useSetArchived} from './useSetArchived';
 

@@ -3,7 +3,6 @@ import {
   validateAddress,
   validateName,
   validateNote,
-  validatePhoneNumber,
   type Customer,
 } from '@kilau/domain';
 import {useWatch, type Control} from 'react-hook-form';
@@ -14,6 +13,7 @@ import {
   selectCustomerByPhone,
 } from '../../store/customers/selectors';
 import {useAppSelector} from '../../store/hooks';
+import {validateOptionalPhone} from '../../utils/validateOptionalPhone';
 import {CustomerRow} from './CustomerRow';
 import type {CustomerValues} from './useCustomerForm';
 
@@ -55,12 +55,6 @@ function DuplicateOffer({
       </ListGroup>
     </FieldFrame>
   );
-}
-
-function validateOptionalPhone(text: string) {
-  return text.trim() === ''
-    ? null
-    : validatePhoneNumber(normalizePhoneNumber(text));
 }
 
 // Autofill is off: it would offer the cashier's own details, not the customer's.

@@ -1,7 +1,7 @@
 import type {Customer} from '@kilau/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, ConfirmSheet, type SheetProps} from '../../components';
+import {ConfirmSheet, ErrorBanner, type SheetProps} from '../../components';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {getErrorCode} from '../../services/api/ApiError';
 import {useApi} from '../../store/api/useApi';
@@ -74,8 +74,7 @@ export function DeleteCustomerSheet({
       confirmLabel={t('common.delete')}
       onConfirm={handleDelete}>
       {errorCode && (
-        <Banner
-          tone="danger"
+        <ErrorBanner
           message={
             isSynced
               ? getErrorMessage(errorCode)

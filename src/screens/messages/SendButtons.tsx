@@ -1,7 +1,7 @@
 import type {Order, TemplateStatus} from '@kilau/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Row} from '../../components';
+import {Button, ErrorBanner, Row} from '../../components';
 import {useTheme} from '../../context';
 import type {MessageChannel} from '../../services/messages/getMessageLink';
 import {useAppSelector} from '../../store/hooks';
@@ -33,12 +33,9 @@ export function SendButtons({order, status, onOpened}: SendButtonsProps) {
 
   return (
     <>
-      {failedChannel && (
-        <Banner
-          tone="danger"
-          message={t(`messages.openFailed.${failedChannel}`)}
-        />
-      )}
+      <ErrorBanner
+        message={failedChannel && t(`messages.openFailed.${failedChannel}`)}
+      />
       <Row>
         <Button
           variant="secondary"

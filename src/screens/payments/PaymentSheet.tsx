@@ -8,6 +8,7 @@ import {
   Button,
   ChangeDue,
   DoubleTapGuard,
+  ErrorBanner,
   PickerInput,
   TenderInput,
   TenderOutcome,
@@ -119,9 +120,7 @@ export function PaymentSheet({
       subtitle={`${t('common.balance')} ${format.rupiah(balance)}`}
       footer={
         <>
-          {errorCode && (
-            <Banner tone="danger" message={getErrorMessage(errorCode)} />
-          )}
+          <ErrorBanner message={errorCode && getErrorMessage(errorCode)} />
           {balance !== initialBalance && (
             <Banner message={t('payments.balanceChanged')} />
           )}

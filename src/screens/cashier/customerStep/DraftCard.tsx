@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../../components';
 import {useFormat} from '../../../context';
 import {useCashier} from '../CashierContext';
-import {useDraftCustomerName} from '../StepLayout';
+import {useDraftCustomerName} from '../useDraftCustomerName';
 import {useDraftTotals} from '../useDraftTotals';
 
 /** Leads back into a draft that already has lines. */

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   AmountText,
-  Banner,
   Button,
   Card,
   DoubleTapGuard,
+  ErrorBanner,
   TenderInput,
   TenderOutcome,
   Text,
@@ -37,7 +37,7 @@ export function PaymentStep() {
       footer={
         <>
           <TenderOutcome tender={tender} />
-          {saveError && <Banner tone="danger" message={saveError} />}
+          <ErrorBanner message={saveError} />
           <DoubleTapGuard>
             <Button
               icon="check"

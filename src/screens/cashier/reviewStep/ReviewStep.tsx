@@ -1,9 +1,9 @@
 import {LIMITS, validateReason} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {
-  Banner,
   Button,
   Card,
+  ErrorBanner,
   IntakeFields,
   OrderSummary,
   Row,
@@ -66,7 +66,7 @@ export function ReviewStep() {
     <StepLayout
       footer={
         <>
-          {errorMessage && <Banner tone="danger" message={errorMessage} />}
+          <ErrorBanner message={errorMessage} />
           {actions}
         </>
       }>

@@ -4,28 +4,26 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
-  Button,
   DoubleTapGuard,
   IconButton,
   OrderSummary,
-  Row,
   Screen,
   useMemberName,
   useSheet,
 } from '../../../components';
-import {useFormat, useTheme} from '../../../context';
+import {useFormat} from '../../../context';
 import {useAppSelector} from '../../../store/hooks';
 import {selectOrderSyncState} from '../../../store/orders/selectors';
 import {selectIsOnline} from '../../../store/sync/selectors';
 import {MessageSheet} from '../../messages/MessageSheet';
 import {PaymentsCard} from '../../payments/PaymentsCard';
 import {useOrderPrinting} from '../../receipt/useOrderPrinting';
-import {getAdvanceStatuses} from '../status/advanceStatuses';
+import type {AdvanceStatus} from '../status/advanceStatuses';
 import {useStatusFlow} from '../status/useStatusFlow';
-import {AdvanceButton} from './AdvanceButton';
 import {CustomerCard} from './CustomerCard';
 import {DetailsCard} from './DetailsCard';
 import {OrderActionSheet} from './OrderActionSheet';
+import {OrderFooter} from './OrderFooter';
 import {OrderNotices} from './OrderNotices';
 import {OtherBranchBanner} from './OtherBranchBanner';
 import {SavedCard} from './SavedCard';
@@ -65,7 +63,7 @@ export function OrderDetail({
   isReadOnly,
 }: OrderDetailProps) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
+
   const format = useFormat();
   const navigation = useNavigation();
   const cashierName = useMemberName(order.createdBy);
@@ -77,52 +75,12 @@ export function OrderDetail({
   const [voidSheet, openVoidSheet] = useSheet(VoidSheet);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [initialStatus] = useState(order.status);
-  const [nextStatus] = getAdvanceStatuses(order.status);
+
   const isEditable = !isReadOnly && order.status !== 'void';
 
-  const handleShare = () => navigation.navigate('Receipt', {orderId: order.id});
+  const handleAdvance = (status: AdvanceStatus) =>
+    advanceOrders([order], status);
   const handleMessage = () => openMessageSheet({order});
-
-  const footer = nextStatus ? (
-    <Row>
-      <IconButton
-        tone="primary"
-        icon="printer-outline"
-        label={t('orders.detail.printReceipt')}
-        onPress={printReceipt}
-      />
-      <IconButton
-        tone="primary"
-        icon="share-variant-outline"
-        label={t('orders.detail.shareReceipt')}
-        onPress={handleShare}
-      />
-      <AdvanceButton
-        status={order.status}
-        nextStatus={nextStatus}
-        onPress={() => advanceOrders([order], nextStatus)}
-      />
-    </Row>
-  ) : (
-    <Row>
-      <Button
-        variant="secondary"
-        icon="printer-outline"
-        title={t('common.print')}
-        accessibilityLabel={t('orders.detail.printReceipt')}
-        onPress={printReceipt}
-        style={tw`flex-1`}
-      />
-      <Button
-        variant="secondary"
-        icon="share-variant-outline"
-        title={t('common.share')}
-        accessibilityLabel={t('orders.detail.shareReceipt')}
-        onPress={handleShare}
-        style={tw`flex-1`}
-      />
-    </Row>
-  );
 
   return (
     <Screen
@@ -147,7 +105,17 @@ export function OrderDetail({
           <PendingBanner orderId={order.id} />
         )
       }
-      footer={!isReadOnly && <DoubleTapGuard>{footer}</DoubleTapGuard>}>
+      footer={
+        !isReadOnly && (
+          <DoubleTapGuard>
+            <OrderFooter
+              order={order}
+              onPrint={printReceipt}
+              onAdvance={handleAdvance}
+            />
+          </DoubleTapGuard>
+        )
+      }>
       {isNew && order.status === initialStatus && (
         <SavedCard order={order} changeAmount={changeAmount} />
       )}
@@ -171,7 +139,7 @@ export function OrderDetail({
         visible={isMenuOpen}
         order={order}
         onClose={() => setIsMenuOpen(false)}
-        onAdvance={status => advanceOrders([order], status)}
+        onAdvance={handleAdvance}
         onMessage={handleMessage}
         onBagTags={openBagTags}
         onVoid={() =>

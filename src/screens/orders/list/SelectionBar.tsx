@@ -1,5 +1,6 @@
 import type {Order} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button, IconButton, Row, Text} from '../../../components';
 import {useTheme} from '../../../context';
 import {
@@ -35,9 +36,11 @@ export function SelectionBar({
           label={t('orders.selection.cancel')}
           onPress={onCancel}
         />
-        <Text aria-live="polite" variant="subtitle" style={tw`flex-1`}>
-          {t('orders.selection.count', {count: selectedOrders.length})}
-        </Text>
+        <View aria-live="polite" style={tw`flex-1`}>
+          <Text variant="subtitle">
+            {t('orders.selection.count', {count: selectedOrders.length})}
+          </Text>
+        </View>
         <Button
           variant="link"
           size="compact"

@@ -1,5 +1,6 @@
 import {
   getBalance,
+  getRefundDue,
   isOpenStatus,
   LIMITS,
   sumBy,
@@ -53,6 +54,7 @@ export function HandoverSheet({
   );
   const count = orders.length;
   const balance = sumBy(orders, getBalance);
+  const refundDue = sumBy(orders, getRefundDue);
   const customerId = orders[0]?.customerId ?? '';
   const hasOneCustomer = orders.every(order => order.customerId === customerId);
   const name = useCustomerName(customerId);
@@ -131,6 +133,14 @@ export function HandoverSheet({
         secondaryAction={canTakePayment ? handOverAction : undefined}>
         <FormError control={control} />
         <HandoverOrders orders={orders} />
+        {refundDue > 0 && (
+          <Banner
+            icon="cash-refund"
+            message={t('orders.handover.refundDue', {
+              amount: format.rupiah(refundDue),
+            })}
+          />
+        )}
         {hasOneCustomer && otherUnpaidOrders.length > 0 && (
           <Banner
             icon="cash-multiple"

@@ -1,30 +1,17 @@
-import {
-  formatPhoneNumber,
-  getBalance,
-  getWhatsAppLink,
-  sumBy,
-  type Customer,
-  type Order,
-} from '@kilau/domain';
+import {formatPhoneNumber, getWhatsAppLink, type Customer} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  AmountText,
   Avatar,
-  Button,
   Card,
   Icon,
   IconButton,
   Row,
   Text,
-  useSheet,
   useToast,
   type IconName,
 } from '../../components';
-import {useAdapters, useFormat, useTheme} from '../../context';
-import {selectCurrentBranch} from '../../store/business/selectors';
-import {useAppSelector} from '../../store/hooks';
-import {PaymentSheet} from '../payments/PaymentSheet';
+import {useAdapters, useTheme} from '../../context';
 
 function DetailLine({icon, text}: {icon: IconName; text: string}) {
   const {tw} = useTheme();
@@ -81,43 +68,6 @@ export function ContactCard({customer}: {customer: Customer}) {
         <DetailLine icon="map-marker-outline" text={address} />
       )}
       {note !== '' && <DetailLine icon="note-text-outline" text={note} />}
-    </Card>
-  );
-}
-
-/** What the customer owes on `orders`, with one payment for all of them. */
-export function BalanceCard({orders}: {orders: readonly Order[]}) {
-  const {t} = useTranslation();
-  const {tw} = useTheme();
-  const format = useFormat();
-  const branch = useAppSelector(selectCurrentBranch);
-  const [paymentSheet, openPaymentSheet] = useSheet(PaymentSheet);
-  const unpaidOrders = orders.filter(order => getBalance(order) > 0);
-  const balance = sumBy(unpaidOrders, getBalance);
-
-  return (
-    <Card style={tw`flex-row items-center`}>
-      <View style={tw`flex-1`}>
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {t('customers.detail.owedIn', {branch: branch.name})}
-        </Text>
-        <AmountText
-          variant="heading"
-          color={balance > 0 ? 'warningText' : 'text'}>
-          {format.rupiah(balance)}
-        </AmountText>
-      </View>
-      {balance > 0 && (
-        <Button
-          size="compact"
-          variant="secondary"
-          title={t('customers.detail.takePayment')}
-          onPress={() =>
-            openPaymentSheet({orderIds: unpaidOrders.map(order => order.id)})
-          }
-        />
-      )}
-      {paymentSheet}
     </Card>
   );
 }
