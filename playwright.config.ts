@@ -26,7 +26,11 @@ export default defineConfig<DisplayOptions>({
     launchOptions: {executablePath: findChromium()},
   },
   projects: [
-    {name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**'},
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['**/screenshots/**', '**/e2e/docs/**'],
+    },
     {name: 'light-en', testDir: 'e2e/screenshots'},
     {
       name: 'dark-id',
@@ -47,5 +51,7 @@ export default defineConfig<DisplayOptions>({
       testDir: 'e2e/screenshots',
       use: {fontScale: 1.3, locale: 'id-ID'},
     },
+    {name: 'docs-en', testDir: 'e2e/docs'},
+    {name: 'docs-id', testDir: 'e2e/docs', use: {locale: 'id-ID'}},
   ],
 });
