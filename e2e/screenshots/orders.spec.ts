@@ -148,9 +148,12 @@ test('order from washing to handover', async ({
   await capture('order-message');
   await getButton(t('common.close')).click();
   await getButton(t('orders.advance.done')).click();
+  const doneButton = page
+    .getByRole('dialog')
+    .getByRole('button', {name: t('common.done')});
   await page.getByLabel(t('orders.rack'), {exact: true}).fill('B3');
   await capture('order-finished');
-  await getButton(t('common.done')).click();
+  await doneButton.click();
 
   await getButton(t('orders.advance.delivered')).click();
   await capture('order-handover-unpaid');
@@ -158,6 +161,7 @@ test('order from washing to handover', async ({
   await page.getByLabel(t('cashier.tender.cashReceived')).fill('100000');
   await capture('payment-several');
   await getButton(t('orders.handover.saveAndHandOver')).click();
+  await doneButton.click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await capture('order-delivered');
 });

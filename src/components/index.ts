@@ -80,6 +80,7 @@ export {useRetryUpload} from './orders/useRetryUpload';
 export {useTender} from './orders/useTender';
 export {BagTagPaper} from './paper/BagTagPaper';
 export {Paper} from './paper/Paper';
+export {PaperActions} from './paper/PaperActions';
 export {BranchDownloadState} from './records/BranchDownloadState';
 export {SyncBadge} from './records/SyncBadge';
 export {useCustomerName, useMemberName} from './records/useRecordName';

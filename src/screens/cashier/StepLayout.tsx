@@ -1,3 +1,4 @@
+import {getShortOrderNumber} from '@kilau/domain';
 import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -24,14 +25,21 @@ export function StepLayout({action, ...screenProps}: StepLayoutProps) {
   // A correction takes no payment: the money already paid carries over.
   const steps = correctedOrder ? CASHIER_STEPS.slice(0, -1) : CASHIER_STEPS;
   const stepIndex = steps.indexOf(step);
-  const screenTitle = correctedOrder
-    ? t('cashier.correctionTitle', {orderNumber: correctedOrder.orderNumber})
-    : t('cashier.title');
+
+  function getTitle() {
+    if (correctedOrder) {
+      return t('cashier.correctionTitle', {
+        number: getShortOrderNumber(correctedOrder.orderNumber),
+        name: customerName,
+      });
+    }
+    return step === 'customer' ? t('cashier.title') : customerName;
+  }
 
   return (
     <Screen
       {...screenProps}
-      title={step === 'customer' ? screenTitle : customerName}
+      title={getTitle()}
       subtitle={t('cashier.stepCaption', {
         stepNumber: stepIndex + 1,
         stepCount: steps.length,

@@ -8,17 +8,17 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   Banner,
-  Button,
   Footnote,
   ListGroup,
   Paper,
+  PaperActions,
   Row,
   Screen,
   Section,
   Text,
   useMemberName,
 } from '../../components';
-import {useAdapters, useFormat, useTheme} from '../../context';
+import {useFormat, useTheme} from '../../context';
 import {buildShiftSummary} from '../../services/drawer/buildShiftSummary';
 import {selectCurrentBranch} from '../../store/business/selectors';
 import {selectCashEntries} from '../../store/drawer/selectors';
@@ -51,7 +51,7 @@ export function ClosedShift({
   const {t} = useTranslation();
   const {tw} = useTheme();
   const format = useFormat();
-  const {printer} = useAdapters();
+
   const branchName = useAppSelector(selectCurrentBranch).name;
   const cashEntries = useAppSelector(selectCashEntries);
   const openerName = useMemberName(shift.opening.createdBy);
@@ -106,28 +106,11 @@ export function ClosedShift({
       title={t('drawer.summary')}
       subtitle={format.relativeDate(shift.opening.businessDate)}
       footer={
-        <>
-          {hasFailed && (
-            <Banner tone="danger" message={t('receipt.shareFailed')} />
-          )}
-          <Row>
-            <Button
-              variant="secondary"
-              icon="printer-outline"
-              title={t('common.print')}
-              onPress={
-                printer.isSupported ? () => printDocument(summary) : handleShare
-              }
-              style={tw`flex-1`}
-            />
-            <Button
-              icon="share-variant-outline"
-              title={t('common.share')}
-              onPress={handleShare}
-              style={tw`flex-1`}
-            />
-          </Row>
-        </>
+        <PaperActions
+          onPrint={() => printDocument(summary)}
+          onShare={handleShare}
+          hasShareFailed={hasFailed}
+        />
       }>
       <CashEntryList entries={countedEntries} header={header} />
       {printingSheets}

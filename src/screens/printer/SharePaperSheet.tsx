@@ -1,7 +1,12 @@
 import type {ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {View} from 'react-native';
-import {Banner, BottomSheet, Button, type SheetProps} from '../../components';
+import {
+  BottomSheet,
+  Button,
+  ErrorBanner,
+  type SheetProps,
+} from '../../components';
 import {useImageSharing} from './useImageSharing';
 
 interface SharePaperSheetProps extends SheetProps {
@@ -21,9 +26,9 @@ export function SharePaperSheet({
       {...sheetProps}
       footer={
         <>
-          {hasFailed && (
-            <Banner tone="danger" message={t('receipt.shareFailed')} />
-          )}
+          <ErrorBanner
+            message={hasFailed ? t('receipt.shareFailed') : undefined}
+          />
           <Button
             icon="export-variant"
             title={t('printer.printOrShare')}

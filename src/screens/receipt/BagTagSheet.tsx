@@ -64,13 +64,11 @@ export function BagTagSheet({
               disabled={copyCount === 1}
               onPress={() => setCopyCount(copyCount - 1)}
             />
-            <Text
-              variant="heading"
-              align="center"
-              aria-live="polite"
-              style={tw`min-w-8`}>
-              {copyCount}
-            </Text>
+            <View aria-live="polite" style={tw`min-w-8`}>
+              <Text variant="heading" align="center">
+                {copyCount}
+              </Text>
+            </View>
             <IconButton
               round
               tone="primary"

@@ -1,7 +1,6 @@
 import type {Order} from '@kilau/domain';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, IconButton, Paper, Row, Screen} from '../../components';
-import {useAdapters, useTheme} from '../../context';
+import {IconButton, Paper, PaperActions, Screen} from '../../components';
 import {buildReceipt} from '../../services/receipt/buildReceipt';
 import {useImageSharing} from '../printer/useImageSharing';
 import {useOrderPrinting} from './useOrderPrinting';
@@ -9,8 +8,7 @@ import {useReceiptSource} from './useReceiptSource';
 
 export function OrderReceipt({order}: {order: Order}) {
   const {t} = useTranslation();
-  const {tw} = useTheme();
-  const {printer} = useAdapters();
+
   const source = useReceiptSource(order);
   const {paperRef, shareImage, hasFailed} = useImageSharing();
   const {printReceipt, openBagTags, printingSheets} = useOrderPrinting(order);
@@ -27,27 +25,11 @@ export function OrderReceipt({order}: {order: Order}) {
         />
       }
       footer={
-        <>
-          {hasFailed && (
-            <Banner tone="danger" message={t('receipt.shareFailed')} />
-          )}
-          <Row>
-            <Button
-              variant="secondary"
-              icon="printer-outline"
-              title={t('common.print')}
-              // iOS prints from the share sheet, and the paper is already on this screen.
-              onPress={printer.isSupported ? printReceipt : handleShare}
-              style={tw`flex-1`}
-            />
-            <Button
-              icon="share-variant-outline"
-              title={t('common.share')}
-              onPress={handleShare}
-              style={tw`flex-1`}
-            />
-          </Row>
-        </>
+        <PaperActions
+          onPrint={printReceipt}
+          onShare={handleShare}
+          hasShareFailed={hasFailed}
+        />
       }>
       <Paper ref={paperRef} document={buildReceipt(source)} />
       {printingSheets}

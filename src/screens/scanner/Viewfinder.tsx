@@ -31,13 +31,10 @@ export function Viewfinder({isSearching}: {isSearching: boolean}) {
           <ActivityIndicator aria-hidden size="large" color={colors.onFill} />
         )}
       </View>
-      <View style={tw`max-w-72 rounded-button bg-backdrop px-4 py-3`}>
-        <Text
-          variant="detail"
-          weight="semibold"
-          color="onFill"
-          align="center"
-          aria-live="polite">
+      <View
+        aria-live="polite"
+        style={tw`max-w-72 rounded-button bg-backdrop px-4 py-3`}>
+        <Text variant="detail" weight="semibold" color="onFill" align="center">
           {isSearching ? t('scanner.searching') : t('scanner.hint')}
         </Text>
       </View>

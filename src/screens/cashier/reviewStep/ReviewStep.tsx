@@ -83,6 +83,7 @@ export function ReviewStep() {
             control={form.control}
             name="correctionReason"
             label={t('cashier.correction.reason')}
+            placeholder={t('cashier.correction.reasonPlaceholder')}
             validate={validateReason}
           />
         )}

@@ -24,22 +24,24 @@ export function SavedCard({order, changeAmount}: SavedCardProps) {
   );
   const showsOffer = isOffered && !isOpened;
   return (
-    <Card>
-      <Row role="status" style={tw`gap-3`}>
-        <IconTile round icon="check-bold" tone="success" size={44} />
-        <View style={tw`flex-1`}>
-          <Text variant="title">{t('orders.detail.saved')}</Text>
-          <Text variant="caption" color="secondaryText">
-            {showsOffer
-              ? t('orders.detail.savedOffer')
-              : t('orders.detail.savedHint', {
-                  number: getShortOrderNumber(order.orderNumber),
-                })}
-          </Text>
-        </View>
-      </Row>
+    <>
+      <Card>
+        <Row role="status" style={tw`gap-3`}>
+          <IconTile round icon="check-bold" tone="success" size={44} />
+          <View style={tw`flex-1`}>
+            <Text variant="title">{t('orders.detail.saved')}</Text>
+            <Text variant="caption" color="secondaryText">
+              {showsOffer
+                ? t('orders.detail.savedOffer')
+                : t('orders.detail.savedHint', {
+                    number: getShortOrderNumber(order.orderNumber),
+                  })}
+            </Text>
+          </View>
+        </Row>
+        {showsOffer && <SendButtons order={order} status="received" />}
+      </Card>
       {changeAmount > 0 && <ChangeDue amount={changeAmount} />}
-      {showsOffer && <SendButtons order={order} status="received" />}
-    </Card>
+    </>
   );
 }
