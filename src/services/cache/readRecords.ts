@@ -1,5 +1,5 @@
 import type {RecordStorage} from '../../adapters/recordStorage/RecordStorage';
-import {readJson} from '../storage/readJson';
+import {getKeysWithPrefix, readJson} from '../storage/readJson';
 import {
   type AnyRecord,
   type RecordKind,
@@ -30,10 +30,10 @@ export function readRecords(
 ): string[] {
   const kindsByPrefix = new Map(kinds.map(kind => [`${prefix}${kind}/`, kind]));
   const unreadableKeys: string[] = [];
-  storage.getAllKeys().forEach(key => {
+  for (const key of getKeysWithPrefix(storage, prefix)) {
     const kind = kindsByPrefix.get(key.slice(0, key.lastIndexOf('/') + 1));
     if (kind === undefined) {
-      return;
+      continue;
     }
     const record = readJson<AnyRecord>(storage, key);
     if (isRecord(kind, record)) {
@@ -41,6 +41,6 @@ export function readRecords(
     } else {
       unreadableKeys.push(key);
     }
-  });
+  }
   return unreadableKeys;
 }

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 
 import {getValue} from '../records/shardedMap';
 import type {RootState} from '../types';
-import {createCustomerMatcher} from './createCustomerMatcher';
+import {getSearchTerm} from './customerEntry';
 
 const RECENT_CUSTOMER_COUNT = 20;
 
@@ -22,18 +22,16 @@ export const selectCustomers = createSelector(
       isArchived,
   ],
   (entries, searchText, isArchived) => {
-    const matchesSearch = createCustomerMatcher(searchText, 1);
+    const term = getSearchTerm(searchText);
     const customers: Customer[] = [];
-    entries.forEach(entry => {
-      const {customer} = entry;
-      if (
-        customer.archived === isArchived &&
-        !customer.deleted &&
-        matchesSearch(entry)
-      ) {
-        customers.push(customer);
+    for (const entry of entries) {
+      if (entry.searchText.includes(term)) {
+        const {customer} = entry;
+        if (customer.archived === isArchived && !customer.deleted) {
+          customers.push(customer);
+        }
       }
-    });
+    }
     return customers;
   },
 );
@@ -77,10 +75,10 @@ export const selectCustomerByPhone = createSelector(
 export const selectCustomerByName = createSelector(
   [
     selectEntries,
-    (_state: RootState, name: string) => normalizeSearchText(name),
+    (_state: RootState, name: string) => `${normalizeSearchText(name)}\n`,
   ],
-  (entries, name) =>
+  (entries, nameLine) =>
     entries.find(
-      entry => entry.normalizedName === name && !entry.customer.deleted,
+      entry => entry.searchText.startsWith(nameLine) && !entry.customer.deleted,
     )?.customer,
 );

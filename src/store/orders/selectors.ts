@@ -6,7 +6,7 @@ import {getValue} from '../records/shardedMap';
 import {selectDayContext} from '../time/selectors';
 import type {RootState} from '../types';
 import {isFilterEmpty, matchesFilter, type OrderFilter} from './orderFilter';
-import {searchOrders} from './searchOrders';
+import {createSearchIndex, searchOrders} from './searchOrders';
 
 /** The selected branch's orders, newest first. */
 export const selectAllOrders = (state: RootState) => state.records.orders.list;
@@ -30,10 +30,14 @@ function selectOrdersByFilter(state: RootState, filter: OrderFilter) {
     : selectFilteredOrders(state, filter);
 }
 
+const selectSearchIndex = createSelector(
+  [selectOrdersByFilter, (state: RootState) => state.records.customers.byId],
+  createSearchIndex,
+);
+
 const selectSearchResults = createSelector(
   [
-    selectOrdersByFilter,
-    (state: RootState) => state.records.customers.byId,
+    (state: RootState, filter: OrderFilter) => selectSearchIndex(state, filter),
     (_state: RootState, _filter: OrderFilter, searchText: string) => searchText,
   ],
   searchOrders,
