@@ -1,12 +1,14 @@
-import {isOpenStatus, type Order} from '@kilau/domain';
+import {isOpenStatus, type Order, ORDER_STATUSES} from '@kilau/domain';
 
 import {type CustomerEntry, getSearchTerm} from '../customers/customerEntry';
-import {getValue, type ShardedMap} from '../records/shardedMap';
+import {getValues, type ShardedMap} from '../records/shardedMap';
 
-export interface OrderSearchIndex {
+const OPEN_STATUSES = new Set(ORDER_STATUSES.filter(isOpenStatus));
+
+interface OrderSearchIndex {
   orders: readonly Order[];
-  /** The `searchText` of each order's customer, at the order's index. */
-  customerTexts: readonly string[];
+  /** Each order's customer, at the order's index. */
+  customers: readonly (CustomerEntry | undefined)[];
 }
 
 /** The lookups cost more than the matching, so keystrokes share them. */
@@ -14,13 +16,11 @@ export function createSearchIndex(
   orders: readonly Order[],
   customersById: ShardedMap<CustomerEntry>,
 ): OrderSearchIndex {
-  const customerTexts = orders.map(
-    order => getValue(customersById, order.customerId)?.searchText ?? '',
-  );
-  return {orders, customerTexts};
+  const customers = getValues(customersById, orders, order => order.customerId);
+  return {orders, customers};
 }
 
-function findMatches({orders, customerTexts}: OrderSearchIndex, text: string) {
+function findMatches({orders, customers}: OrderSearchIndex, text: string) {
   const number = text.replace(/^#/, '').toUpperCase();
   // So few digits are the end of an order number. They also occur in its date
   // and in almost every phone number.
@@ -32,7 +32,7 @@ function findMatches({orders, customerTexts}: OrderSearchIndex, text: string) {
   const isSequenceNumber = /^\d{4}$/.test(number);
   return orders.filter(
     (order, index) =>
-      customerTexts[index]?.includes(term) ||
+      customers[index]?.searchText.includes(term) ||
       (isSequenceNumber
         ? order.orderNumber.endsWith(number)
         : hasDigit && order.orderNumber.includes(number)),
@@ -44,7 +44,7 @@ export function searchOrders(index: OrderSearchIndex, text: string): Order[] {
   const openOrders: Order[] = [];
   const closedOrders: Order[] = [];
   for (const order of findMatches(index, text)) {
-    (isOpenStatus(order.status) ? openOrders : closedOrders).push(order);
+    (OPEN_STATUSES.has(order.status) ? openOrders : closedOrders).push(order);
   }
   return openOrders.concat(closedOrders);
 }

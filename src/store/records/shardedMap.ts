@@ -20,6 +20,15 @@ export function getValue<Value>(map: ShardedMap<Value>, id: string) {
   return map[getShardIndex(id)]?.get(id);
 }
 
+/** For thousands of items, where calling `getValue` from another module is slow. */
+export function getValues<Item, Value>(
+  map: ShardedMap<Value>,
+  items: readonly Item[],
+  getId: (item: Item) => string,
+) {
+  return items.map(item => getValue(map, getId(item)));
+}
+
 /** An `undefined` value in `updates` removes its id. */
 export function updateValues<Value>(
   map: ShardedMap<Value>,
