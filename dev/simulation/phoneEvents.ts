@@ -16,9 +16,13 @@ import type {TestPhone} from '../testPhone/TestPhone';
 import type {World} from './World';
 
 function getView(phone: TestPhone) {
-  const {session, records} = phone.store.getState();
+  // The store learns of a reassignment only after the old branch is deleted.
+  const member = phone.dispatch(
+    (_dispatch, _getState, {sessions}) => sessions.session?.member,
+  );
+  const {branch} = phone.store.getState().records;
   return {
-    scope: JSON.stringify([session.session, records.branch?.id]),
+    scope: JSON.stringify([member, branch?.id]),
     // An unsynced correction's replacement is shown only while the cached
     // original can still be corrected, which the interrupted sync may end.
     orderIds: phone
