@@ -1,4 +1,4 @@
-export interface PrintedText {
+interface PrintedText {
   type: 'text';
   text: string;
   /** The columns that the line occupies, counting double-width characters twice. */

@@ -1,7 +1,7 @@
 import type {AppLifecycle} from '../../src/adapters/appLifecycle/AppLifecycle';
 import {createEmitter} from './createEmitter';
 
-export interface FakeAppLifecycle extends AppLifecycle {
+interface FakeAppLifecycle extends AppLifecycle {
   setForeground(isForeground: boolean): void;
 }
 

@@ -1,6 +1,6 @@
 import type {Clock} from '../../src/adapters/clock/Clock';
 
-export interface FakeClock extends Clock {
+interface FakeClock extends Clock {
   /** Moves the time forward and runs the timers that become due, in order. */
   advanceTime(durationMs: number): void;
   /** Sets the wall clock, as a user does in the settings. Timers are unaffected. */

@@ -1,7 +1,7 @@
 import type {Connectivity} from '../../src/adapters/connectivity/Connectivity';
 import {createEmitter} from './createEmitter';
 
-export interface FakeConnectivity extends Connectivity {
+interface FakeConnectivity extends Connectivity {
   isOnline(): boolean;
   setOnline(isOnline: boolean): void;
 }

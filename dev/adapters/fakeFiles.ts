@@ -8,7 +8,7 @@ import type {
   PickedFile,
 } from '../../src/adapters/filePicker/FilePicker';
 
-export interface FakeFilePicker extends FilePicker {
+interface FakeFilePicker extends FilePicker {
   /** What the user picks; `null` cancels. */
   nextFile: PickedFile | null;
 }
@@ -21,7 +21,7 @@ export function createFakeFilePicker(): FakeFilePicker {
   return fake;
 }
 
-export interface FakeDownloader extends FileDownloader {
+interface FakeDownloader extends FileDownloader {
   requests: DownloadRequest[];
   /** The outcomes of the next downloads. When it is empty, a download succeeds. */
   nextResults: (DownloadResult | Error)[];

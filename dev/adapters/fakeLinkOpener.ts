@@ -1,6 +1,6 @@
 import type {LinkOpener} from '../../src/adapters/linkOpener/LinkOpener';
 
-export interface FakeLinkOpener extends LinkOpener {
+interface FakeLinkOpener extends LinkOpener {
   openedUrls: string[];
   settingsOpenCount: number;
   shouldFail: boolean;

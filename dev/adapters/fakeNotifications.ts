@@ -5,7 +5,7 @@ import type {
   PermissionStatus,
 } from '../../src/adapters/notifications/LocalNotifications';
 
-export interface FakeNotifications extends LocalNotifications {
+interface FakeNotifications extends LocalNotifications {
   permission: PermissionStatus;
   /** What the user answers when the permission is requested. */
   promptAnswer: 'granted' | 'denied';

@@ -4,7 +4,7 @@ import type {
 } from '../../src/adapters/pushGateway/PushGateway';
 import {createEmitter} from './createEmitter';
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   getRegisteredToken(): string | null;
   /** Delivers a scripted message, provided that a token is registered. */
   emit(message: PushMessage): void;

@@ -4,7 +4,7 @@ import type {
   Scanner,
 } from '../../src/adapters/scanner/Scanner';
 
-export interface FakeScanner extends Scanner {
+interface FakeScanner extends Scanner {
   isPermissionGranted: boolean;
 }
 

@@ -4,7 +4,7 @@ import type {
   Sharing,
 } from '../../src/adapters/sharing/Sharing';
 
-export interface FakeSharing extends Sharing {
+interface FakeSharing extends Sharing {
   sharedFiles: LocalFile[];
   sharedTexts: SharedText[];
   shouldFail: boolean;

@@ -2,7 +2,7 @@ import type {RecordStorage} from '../../src/adapters/recordStorage/RecordStorage
 import type {SettingsStorage} from '../../src/adapters/settingsStorage/SettingsStorage';
 import type {TokenStorage} from '../../src/adapters/tokenStorage/TokenStorage';
 
-export interface MemoryStorage {
+interface MemoryStorage {
   values: Map<string, string>;
   /** Runs before each write and removal. Throwing from it fails the operation. */
   beforeWrite: (key: string) => void;

@@ -146,5 +146,3 @@ export function createMemoryServer(getTime: () => number = Date.now) {
     },
   };
 }
-
-export type MemoryServer = ReturnType<typeof createMemoryServer>;

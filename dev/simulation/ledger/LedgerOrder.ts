@@ -1,6 +1,6 @@
 import type {OrderStatus, PaymentMethod} from '@kilau/domain';
 
-export interface LedgerPayment {
+interface LedgerPayment {
   id: string;
   /** All the money taken, including any excess. */
   amount: number;

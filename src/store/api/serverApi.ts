@@ -9,7 +9,7 @@ export interface GetRequest {
   options: RequestOptions;
 }
 
-export interface QueryError {
+interface QueryError {
   code: string;
 }
 

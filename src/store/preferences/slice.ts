@@ -1,7 +1,7 @@
 import type {Language} from '@kilau/domain';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export type ThemePreference = 'system' | 'light' | 'dark';
+type ThemePreference = 'system' | 'light' | 'dark';
 
 export interface Preferences {
   language: Language;

@@ -1,7 +1,7 @@
 import type {CurrentMember} from '../../services/session/Session';
 import type {RootState} from '../types';
 
-export type SessionStatus =
+type SessionStatus =
   | 'loading'
   | 'signedOut'
   | 'noBusiness'

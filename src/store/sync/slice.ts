@@ -8,7 +8,7 @@ import {
 import {databaseChanged} from '../records/actions';
 import {sessionChanged} from '../session/slice';
 
-export interface SyncProgress {
+interface SyncProgress {
   sentCount: number;
   totalCount: number;
 }
