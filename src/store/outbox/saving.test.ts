@@ -182,6 +182,20 @@ describe('order numbers', () => {
     expect(phone.getOrder(phone.saveOrder())?.businessDate).toBe('2026-09-15');
   });
 
+  it('does not repeat a number when the clock goes years ahead and back', async () => {
+    const {phone, serverClock} = await openMemoryShop();
+    phone.saveOrder();
+    phone.adapters.clock.setTime(Date.parse('2031-01-01T00:00:00Z'));
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    phone.adapters.clock.setTime(serverClock.getTime());
+
+    expect(phone.getOrder(phone.saveOrder())?.orderNumber).toBe(
+      'BR1-20260915-0002',
+    );
+  });
+
   it('uploads in the sequence of saving when the clock goes back', async () => {
     const {phone} = await openMemoryShop();
     await phone.setOnline(false);

@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 
+import {Shop} from '../../../dev/shop/Shop';
 import {openMemoryShop} from '../../../dev/testPhone/openShop';
 import {TEST_PASSWORD} from '../../../dev/testLogins';
 import {selectBranches, selectBusiness} from '../business/selectors';
@@ -106,6 +107,24 @@ describe('joining', () => {
 
     expect(phone.select(selectWaitingCount)).toBe(1);
     expect(phone.select(selectAllOrders)).toEqual([]);
+  });
+
+  it('continues its uploads and numbers after another business used the phone', async () => {
+    const {phone, shop, server} = await openMemoryShop();
+    const otherShop = await Shop.create(server.handleRequest);
+    const allowPush = server.dropRequests('/sync/push');
+    phone.saveOrder();
+    await phone.dispatch(signOut());
+    allowPush();
+    await phone.signIn(otherShop.owner);
+    await phone.dispatch(signOut());
+
+    await phone.signIn(shop.owner);
+    phone.saveOrder();
+    await phone.waitUntilIdle();
+
+    const numbers = (await shop.listOrders()).map(order => order.orderNumber);
+    expect(numbers.sort()).toEqual(['BR1-20260915-0001', 'BR1-20260915-0002']);
   });
 });
 

@@ -86,6 +86,19 @@ describe('tokens', () => {
     expect(phone.select(selectSessionStatus)).toBe('member');
   });
 
+  it('does not lose the session to a keychain that fails at one start', async () => {
+    const {phone} = await openMemoryShop();
+    const {tokenStorage} = phone.adapters;
+    const {getItem} = tokenStorage;
+    tokenStorage.getItem = () => Promise.reject(new Error('Keychain locked'));
+    await phone.restart();
+    tokenStorage.getItem = getItem;
+
+    await phone.restart();
+
+    expect(phone.select(selectSessionStatus)).toBe('member');
+  });
+
   it('does not sign in from a keychain that outlived a reinstall', async () => {
     const {phone} = await openMemoryShop();
     phone.adapters.recordStorage.values.clear();

@@ -1,4 +1,4 @@
-import {DAY_MILLISECONDS} from '@kilau/domain';
+import {DAY_MILLISECONDS, LIMITS} from '@kilau/domain';
 import {describe, expect, it} from 'vitest';
 
 import {openMemoryShop} from '../../../dev/testPhone/openShop';
@@ -46,6 +46,29 @@ describe('pulling', () => {
     await phone.restart();
 
     expect(phone.getOrder(id)).toBeDefined();
+  });
+
+  it('continues an interrupted first pull without repeating its pages', async () => {
+    const {shop, server, addPhone, intercept, getRequests} =
+      await openMemoryShop();
+    for (let index = 0; index < LIMITS.pullPageRecordCount; index++) {
+      await shop.addCustomer();
+    }
+    const {id} = await shop.addOrder();
+    intercept(request =>
+      request.url.includes('since=')
+        ? Promise.reject(new Error('Connection lost'))
+        : server.handleRequest(request),
+    );
+    const phone = await addPhone();
+    expect(phone.select(selectLastSyncedAt)).toBeNull();
+    intercept(null);
+    server.requests.length = 0;
+
+    await phone.restart();
+
+    expect(phone.getOrder(id)).toBeDefined();
+    expect(getRequests('/sync/pull')).toHaveLength(1);
   });
 
   it('does not keep a cursor whose cache is missing', async () => {
