@@ -15,7 +15,7 @@ test('reports with data', async ({demoShop, phone, page, t, capture}) => {
 
   await page.getByRole('button', {name: t('reports.selectBranch')}).click();
   await page.getByRole('radio', {name: t('common.allBranches')}).click();
-  await page.getByRole('button', {name: t('reports.preset.month')}).click();
+  await page.getByRole('button', {name: t('reports.preset.thisMonth')}).click();
   await expect(page.getByText(t('reports.byBranch'))).toBeVisible();
   await capture('reports-month');
 

@@ -1,4 +1,4 @@
-export interface TestEnvironment {
+interface TestEnvironment {
   apiUrl: string;
   databaseUrl: string;
   previewUrl: string;

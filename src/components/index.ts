@@ -1,5 +1,5 @@
 export {Divider} from '@rneui/themed';
-export type {DateRange} from './calendar/DatePicker';
+export type {DateRange} from '../utils/dateRanges';
 export {DateRangeSheet} from './calendar/DateRangeSheet';
 export {MonthCalendar} from './calendar/MonthCalendar';
 export {Button} from './controls/Button';

@@ -33,7 +33,7 @@ const light = {
   dangerSurface: '#fdeaea',
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type ColorName = keyof Palette;
 
 const dark: Palette = {

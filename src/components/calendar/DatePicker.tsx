@@ -2,17 +2,13 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useFormat} from '../../context/FormatContext';
 import {useTheme} from '../../context/ThemeContext';
+import type {DateRange} from '../../utils/dateRanges';
 import {Touchable} from '../controls/Touchable';
 import {Text} from '../display/Text';
 import {MonthCalendar} from './MonthCalendar';
 
 /** Keeps a sheet's height, and so the month buttons, fixed from month to month. */
 const SIX_WEEK_HEIGHT = 344;
-
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 export interface DateLimits {
   minDate?: string;

@@ -3,11 +3,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../context/FormatContext';
 import {useTheme} from '../../context/ThemeContext';
+import type {DateRange} from '../../utils/dateRanges';
 import {Button} from '../controls/Button';
 import {Banner} from '../feedback/Banner';
 import {Row} from '../layout/Row';
 import {BottomSheet, type SheetProps} from '../sheets/BottomSheet';
-import {DatePicker, type DateRange} from './DatePicker';
+import {DatePicker} from './DatePicker';
 
 interface DateRangeSheetProps extends SheetProps {
   value: DateRange | undefined;

@@ -20,7 +20,7 @@ const VARIANT_COLORS = {
   plain: {background: 'transparent', foreground: 'secondaryText'},
 } satisfies Record<string, {background: ColorName; foreground: ColorName}>;
 
-export interface ButtonProps {
+interface ButtonProps {
   title: string;
   /** A returned promise shows the spinner and blocks presses until it settles. */
   onPress: () => unknown;

@@ -34,7 +34,10 @@ export function ChangePasswordScreen({
       await api.post('/me/password', {body});
       showToast(t('account.passwordChanged'));
       allowLeave();
-      navigation.popTo('Account');
+      // The user may have left while the request was in progress.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } catch (error) {
       setError(
         getErrorCode(error) === 'wrong_password' ? 'currentPassword' : 'root',

@@ -42,7 +42,9 @@ export function ServerAddressScreen({
       await dispatch(changeServerAddress(serverAddress));
       showToast(t('auth.server.connected'));
       allowLeave();
-      navigation.popTo('SignIn');
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } catch (error) {
       setError('address', {message: getErrorMessage(error)});
     }

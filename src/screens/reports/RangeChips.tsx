@@ -1,7 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow, DateRangeSheet, type DateRange} from '../../components';
-import {RANGE_PRESETS, type RangePreset} from './reportRanges';
+import type {RangePreset} from '../../utils/dateRanges';
+
+const RANGE_PRESETS = ['today', 'week', 'thisMonth'] as const;
 
 interface RangeChipsProps {
   /** `undefined` selects no chip. */

@@ -18,9 +18,9 @@ import {
 } from '../../store/business/selectors';
 import {useAppSelector} from '../../store/hooks';
 import {selectCurrentTime} from '../../store/time/selectors';
+import {getPresetRanges, type RangePreset} from '../../utils/dateRanges';
 import {RangeChips} from './RangeChips';
 import {ReportBody} from './ReportBody';
-import {getPresetRange, type RangePreset} from './reportRanges';
 import {ReportSkeleton} from './ReportSkeleton';
 import {useReport} from './useReport';
 
@@ -39,7 +39,7 @@ export function ReportsScreen({navigation}: ScreenProps<'Reports'>) {
 
   const range =
     typeof selection === 'string'
-      ? getPresetRange(selection, format.today)
+      ? getPresetRanges(format.today)[selection]
       : selection;
   const {result, staleSince, errorCode, refetch} = useReport({
     ...range,

@@ -13,7 +13,7 @@ import {useFormat, useTheme} from '../../context';
 import {useErrorMessage} from '../../i18n/useErrorMessage';
 import {useApiQuery} from '../../store/api/useApiQuery';
 import type {ReportResult} from '../../store/reports/lastReport';
-import {getMonthRange} from './reportRanges';
+import {getMonthRange} from '../../utils/dateRanges';
 import {useCompactAmount} from './useCompactAmount';
 
 interface RevenueCalendarProps {

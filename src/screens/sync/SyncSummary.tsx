@@ -39,17 +39,14 @@ export function SyncSummary() {
 
   // While records are being sent, the previous attempt's error is out of date.
   const status = progress ? 'sending' : syncStatus;
+  const appearance = SYNC_APPEARANCE[progress ? 'pending' : syncStatus];
   const errorMessage = errorCode && !progress && getErrorMessage(errorCode);
   const hint = isOnline ? errorMessage : t('sync.offlineHint');
 
   return (
     <Card>
       <Row style={tw`gap-3`}>
-        <IconTile
-          {...SYNC_APPEARANCE[progress ? 'pending' : syncStatus]}
-          size={48}
-          round
-        />
+        <IconTile {...appearance} size={48} round />
         <View aria-live="polite" style={tw`flex-1`}>
           <Text variant="title">{t(`sync.status.${status}`)}</Text>
           <Text variant="caption" color="secondaryText">

@@ -11,7 +11,7 @@ import {
 
 import type {OutboxEntry} from '../../services/outbox/Outbox';
 
-export type AlertKind = 'due' | 'unsent';
+type AlertKind = 'due' | 'unsent';
 
 export interface PlannedAlert {
   id: string;

@@ -9,7 +9,7 @@ type DailyTotal = Pick<
   'date' | 'revenueReceived' | 'orderCount'
 >;
 
-export type BarPeriod = 'day' | 'week' | 'month';
+type BarPeriod = 'day' | 'week' | 'month';
 
 export interface Bar {
   from: string;

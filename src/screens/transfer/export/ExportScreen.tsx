@@ -22,8 +22,8 @@ import {selectBranches} from '../../../store/business/selectors';
 import {useAppSelector} from '../../../store/hooks';
 import {selectUnsentCount} from '../../../store/outbox/selectors';
 import {selectIsOnline} from '../../../store/sync/selectors';
+import {getPresetRanges} from '../../../utils/dateRanges';
 import {EXPORT_KINDS, isDatedKind, KIND_ICONS} from '../kinds';
-import {getPresetRanges} from './presetRanges';
 import {RangeFields} from './RangeFields';
 import {useExport, type ExportOptions, type FileFormat} from './useExport';
 

@@ -8,7 +8,9 @@ import {
   type DateRange,
 } from '../../../components';
 import {useFormat} from '../../../context';
-import {getPresetRanges, PRESETS, type Preset} from './presetRanges';
+import {getPresetRanges, type RangePreset} from '../../../utils/dateRanges';
+
+const PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 
 interface RangeFieldsProps {
   range: DateRange;
@@ -20,7 +22,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps) {
   const format = useFormat();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   // In January, this month and this year are the same range.
-  const [pressedPreset, setPressedPreset] = useState<Preset>();
+  const [pressedPreset, setPressedPreset] = useState<RangePreset>();
   const presetRanges = getPresetRanges(format.today);
   const selectedPreset = [
     ...(pressedPreset ? [pressedPreset] : []),
