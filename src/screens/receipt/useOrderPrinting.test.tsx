@@ -1,4 +1,9 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import {
   createTestEnvironment,
   openScreen,
@@ -46,7 +51,8 @@ it('prints both documents on retrying a failed automatic print', async () => {
 
   fireEvent.press(await screen.findByRole('button', {name: 'Try again'}));
 
-  await waitFor(() => expect(printer.printouts).toHaveLength(2));
+  await waitForElementToBeRemoved(() => screen.queryByText('Try again'));
+  expect(printer.printouts).toHaveLength(2);
 });
 
 it('prints through the share sheet where Bluetooth printers are unsupported', async () => {
