@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   createTestEnvironment,
   openScreen,
@@ -18,7 +18,9 @@ async function openFilledForm() {
 it('lists a service after it is saved', async () => {
   await openFilledForm();
 
-  fireEvent.press(screen.getByRole('button', {name: 'Save'}));
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', {name: 'Save'})),
+  );
 
   expect(await screen.findByText(/^Rp5,000\/kg/)).toBeOnTheScreen();
 });
