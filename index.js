@@ -2,6 +2,7 @@ import {AppRegistry} from 'react-native';
 
 import App from './App';
 import {name as appName, serverAddress} from './app.json';
+import {nativeAppearance} from './src/adapters/appearance/nativeAppearance';
 import {nativeAppLifecycle} from './src/adapters/appLifecycle/nativeAppLifecycle';
 import {systemClock} from './src/adapters/clock/systemClock';
 import {createNativeConnectivity} from './src/adapters/connectivity/nativeConnectivity';
@@ -23,6 +24,7 @@ import {nativeViewCapture} from './src/adapters/viewCapture/nativeViewCapture';
 
 /** @type {import('./src/adapters/Adapters').Adapters} */
 const adapters = {
+  appearance: nativeAppearance,
   appLifecycle: nativeAppLifecycle,
   clock: systemClock,
   connectivity: createNativeConnectivity(),

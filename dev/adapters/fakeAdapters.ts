@@ -1,4 +1,5 @@
 import type {Adapters} from '../../src/adapters/Adapters';
+import {createFakeAppearance} from './fakeAppearance';
 import {createFakeCoreAdapters} from './fakeCoreAdapters';
 import {createFakeDownloader, createFakeFilePicker} from './fakeFiles';
 import type {RequestHandler} from './fakeHttpTransport';
@@ -12,6 +13,7 @@ import {createFakeSharing} from './fakeSharing';
 export function createFakeAdapters(handleRequest?: RequestHandler) {
   return {
     ...createFakeCoreAdapters(handleRequest),
+    appearance: createFakeAppearance(),
     defaultServerAddress: 'https://kilau.test',
     fileDownloader: createFakeDownloader(),
     filePicker: createFakeFilePicker(),

@@ -1,3 +1,4 @@
+import type {AppAppearance} from './appearance/AppAppearance';
 import type {CoreAdapters} from './CoreAdapters';
 import type {FileDownloader} from './fileDownloader/FileDownloader';
 import type {FilePicker} from './filePicker/FilePicker';
@@ -10,6 +11,7 @@ import type {ViewCapture} from './viewCapture/ViewCapture';
 
 /** Everything that an entry point passes to `App`. */
 export interface Adapters extends CoreAdapters {
+  appearance: AppAppearance;
   /** The API's address until the user enters another. Empty when the build has none. */
   defaultServerAddress: string;
   fileDownloader: FileDownloader;

@@ -10,6 +10,7 @@ import {
 import {selectToday} from '../store/time/selectors';
 import type {RootState} from '../store/types';
 import {createFormatter} from '../utils/formatter';
+import {useAdapters} from './AdaptersContext';
 import {FormatContext} from './FormatContext';
 import {ThemeProvider} from './ThemeContext';
 
@@ -18,6 +19,7 @@ const selectDisplayTimeZone = (state: RootState) =>
 
 /** Applies the stored theme and language, and the branch's time zone. */
 export function PreferencesProvider({children}: {children: ReactNode}) {
+  const {appearance} = useAdapters();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const themePreference = useAppSelector(selectThemePreference);
   const language = useAppSelector(selectLanguage);
@@ -33,6 +35,10 @@ export function PreferencesProvider({children}: {children: ReactNode}) {
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+
+  useLayoutEffect(() => {
+    appearance.setTheme(themePreference);
+  }, [appearance, themePreference]);
 
   return (
     <ThemeProvider scheme={scheme}>

@@ -1,3 +1,3 @@
 export {useAdapters} from './AdaptersContext';
 export {useFormat} from './FormatContext';
-export {ThemeProvider, useTheme} from './ThemeContext';
+export {useTheme} from './ThemeContext';

@@ -2,6 +2,7 @@ import type {Adapters} from '../../../src/adapters/Adapters';
 import {systemClock} from '../../../src/adapters/clock/systemClock';
 import {defaultHttpTransport} from '../../../src/adapters/httpTransport/defaultHttpTransport';
 import {createEventStreamPushGateway} from '../../../src/adapters/pushGateway/eventStreamPushGateway';
+import {createFakeAppearance} from '../fakeAppearance';
 import {createFakeLinkOpener} from '../fakeLinkOpener';
 import {createFakeNotifications} from '../fakeNotifications';
 import {createFakePrinter} from '../fakePrinter';
@@ -33,6 +34,7 @@ export function createBrowserAdapters(defaultServerAddress: string) {
     }),
   );
   return {
+    appearance: createFakeAppearance(),
     appLifecycle: browserLifecycle,
     clock: systemClock,
     connectivity: browserConnectivity,

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createTestEnvironment, renderApp} from '../../../dev/testing/renderApp';
 import {navigationRef} from '../../navigation/navigationRef';
 
@@ -33,4 +33,15 @@ it('translates the app when the language changes', async () => {
   fireEvent.press(await screen.findByRole('radio', {name: 'Bahasa Indonesia'}));
 
   expect(await screen.findByText('Pengaturan')).toBeOnTheScreen();
+});
+
+it("applies the chosen theme to the system's own controls", async () => {
+  const {adapters, shop} = await createTestEnvironment();
+  await renderApp(adapters, shop.owner);
+  openMoreTab();
+
+  fireEvent.press(await screen.findByText('Theme'));
+  fireEvent.press(await screen.findByRole('radio', {name: 'Dark'}));
+
+  await waitFor(() => expect(adapters.appearance.theme).toBe('dark'));
 });
