@@ -50,6 +50,14 @@ export class SessionManager {
     }
   }
 
+  /** Makes the next start use `identity`, while this run keeps the current one. */
+  async storeIdentity(identity: Identity) {
+    if (this.session?.user.id === identity.user.id) {
+      const session = {...this.session, ...getIdentity(identity)};
+      await this.awaitOptionalWrite(this.storage.writeSession(session));
+    }
+  }
+
   /** Ignores a late response for a user who is no longer active. */
   async updateIdentity(identity: Identity) {
     const {session} = this;

@@ -1,3 +1,5 @@
+import {getMutationReferences} from '@kilau/domain';
+
 import {ApiError} from '../api/ApiError';
 import type {ApiResponse} from '../api/types';
 import type {LocalDatabase} from '../database/LocalDatabase';
@@ -9,6 +11,25 @@ export type PushResponse = ApiResponse<'post', '/sync/push'>;
 export interface PushFailure {
   entry: OutboxEntry;
   errorCode: string;
+}
+
+/** A resent mutation is `synced` even when its uploader can no longer see its order. */
+export function hasWithheldOrder(
+  batch: readonly OutboxEntry[],
+  {results, orders}: PushResponse,
+): boolean {
+  const returnedIds = new Set(orders.map(order => order.id));
+  const syncedIds = new Set(
+    results.filter(({syncState}) => syncState === 'synced').map(({id}) => id),
+  );
+  return batch
+    .filter(({mutation}) => syncedIds.has(mutation.id))
+    .flatMap(({mutation}) =>
+      mutation.type === 'order.create'
+        ? [mutation.id]
+        : getMutationReferences(mutation).orderIds,
+    )
+    .some(id => !returnedIds.has(id));
 }
 
 /**

@@ -168,6 +168,24 @@ describe('access changes', () => {
     expect(phone.select(selectUnsentCount)).toBe(0);
   });
 
+  it('does not show a paid order as unpaid when its resent payment is out of scope', async () => {
+    const {phone, shop, server, employee, otherBranch} =
+      await openShopWithEmployee();
+    const {id: orderId} = await shop.addOrder();
+    await phone.sync();
+    const restoreResponses = server.dropResponses('/sync/push');
+    phone.pay(orderId, 50_000);
+    await phone.waitUntilIdle();
+    restoreResponses();
+    await shop.updateEmployee(employee, {branchId: otherBranch.id});
+    server.dropRequests('/sync/pull');
+
+    await phone.sync();
+
+    expect(phone.getOrder(orderId)).toBeUndefined();
+    expect(phone.select(selectUnsentCount)).toBe(0);
+  });
+
   it("deletes a deactivated member's cache and keeps the outbox", async () => {
     const {phone, shop, employee} = await openShopWithEmployee();
     await shop.updateEmployee(employee, {active: false});

@@ -8,10 +8,11 @@ import {
 } from '../../services/api/ApiError';
 import {getNextBatch} from '../../services/outbox/getNextBatch';
 import type {OutboxEntry} from '../../services/outbox/Outbox';
-import {getMemberKey} from '../../services/session/Session';
+import {getMemberKey, type Identity} from '../../services/session/Session';
 import {checkEpochChange} from '../../services/sync/applyPullPage';
 import {
   applyPushResponse,
+  hasWithheldOrder,
   markFailures,
   type PushFailure,
   type PushResponse,
@@ -42,6 +43,12 @@ function sendBatch({api}: SyncContext, batch: readonly OutboxEntry[]) {
   });
 }
 
+async function fetchAndStoreIdentity({api, sessions}: SyncContext) {
+  const identity = await api.get('/me');
+  await sessions.storeIdentity(identity);
+  return identity;
+}
+
 type BatchOutcome = 'settled' | 'refusedAsBatch' | 'epochChanged';
 
 function* pushBatch(
@@ -67,12 +74,20 @@ function* pushBatch(
   if (checkEpochChange(context.database, response)) {
     return 'epochChanged';
   }
+  // Without its entry, a withheld order would show as it was before. So the
+  // reassignment is stored first, and applied together with the response.
+  const identity: Identity | null = hasWithheldOrder(batch, response)
+    ? yield call(fetchAndStoreIdentity, context)
+    : null;
   yield writeAndPublish(() =>
     recordFailures(
       context,
       applyPushResponse(context.database, batch, response),
     ),
   );
+  if (identity !== null) {
+    yield call(() => context.sessions.updateIdentity(identity));
+  }
   return 'settled';
 }
 
