@@ -192,7 +192,6 @@ module.exports = {
     },
     {
       files: ['src/services/**', 'src/store/**'],
-      excludedFiles: TEST_FILES,
       rules: restrictImports(
         [REACT_NATIVE],
         [NATIVE_MODULES, DEVELOPMENT_MODULES],

@@ -18,7 +18,7 @@ const createProject = platform => ({
   preset: '@react-native/jest-preset',
   haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
   resolver: 'react-native-reanimated/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/domain'],
+  roots: ['__tests__', 'src', 'dev', 'domain'].map(name => `<rootDir>/${name}`),
   // Vitest runs the .test.ts files.
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['./jest.setup.js'],

@@ -5,7 +5,7 @@ export default defineConfig({
   // The shared tsconfig leaves JSX to Metro.
   oxc: {jsx: {runtime: 'automatic'}},
   test: {
-    include: ['{domain,src,dev,scripts}/**/*.test.ts'],
+    include: ['{__tests__,dev,domain}/**/*.test.ts'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },
