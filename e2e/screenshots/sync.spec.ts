@@ -119,10 +119,8 @@ test('faults, and their log', async ({shop, phone, page, t, capture}) => {
   await scrollToText(page, t('sync.unreadable.title'));
   await capture('sync-unreadable');
 
-  await page
-    .getByRole('button', {name: t('diagnostics.title')})
-    .last()
-    .click();
+  await page.getByRole('button', {name: t('common.back')}).click();
+  await phone.openFromMore(t('diagnostics.title'));
   await expect(getVisibleText(page, 'record_quarantined')).toBeVisible();
   await capture('logs');
   await page.getByRole('button', {name: t('diagnostics.clear')}).click();
