@@ -42,6 +42,7 @@ it("applies the chosen theme to the system's own controls", async () => {
 
   fireEvent.press(await screen.findByText('Theme'));
   fireEvent.press(await screen.findByRole('radio', {name: 'Dark'}));
+  await waitFor(() => expect(screen.queryAllByRole('radio')).toEqual([]));
 
-  await waitFor(() => expect(adapters.appearance.theme).toBe('dark'));
+  expect(adapters.appearance.theme).toBe('dark');
 });
