@@ -26,12 +26,13 @@ console.warn = (message, ...details) => {
   }
 };
 
-// The tab navigator updates its state from a timer after each tab change.
+// These library components update their state from their own animation timers.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'ReactNativeModal'];
 const error = console.error;
 console.error = (message, ...details) => {
   if (
     !String(message).startsWith('An update to') ||
-    details[0] !== 'BottomTabView'
+    !TIMER_DRIVEN_COMPONENTS.includes(details[0])
   ) {
     error(message, ...details);
   }
