@@ -41,8 +41,9 @@ it("applies the chosen theme to the system's own controls", async () => {
   openMoreTab();
 
   fireEvent.press(await screen.findByText('Theme'));
-  fireEvent.press(await screen.findByRole('radio', {name: 'Dark'}));
-  await waitFor(() => expect(screen.queryAllByRole('radio')).toEqual([]));
+  const darkOption = await screen.findByRole('radio', {name: 'Dark'});
+  fireEvent.press(darkOption);
+  await waitFor(() => expect(darkOption).not.toBeOnTheScreen());
 
   expect(adapters.appearance.theme).toBe('dark');
 });
